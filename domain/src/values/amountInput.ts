@@ -7,6 +7,7 @@ import {
   NEGATIVE_AMOUNT_MESSAGE,
 } from './amount';
 import { getDecimalCount } from './currency';
+import { normalisePastedText } from './text';
 
 type AmountParseResult =
   { success: true; amount: Amount | null } | { success: false; message: string };
@@ -24,18 +25,16 @@ const DECIMAL_PARTS = /^(.*)([.,])(\d*)$/;
 
 function normaliseInput(input: string): string {
   return (
-    input
-      .normalize('NFKC')
+    normalisePastedText(input)
       // Both ranges of Arabic-Indic digits start at a multiple of 16.
       .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
       .replaceAll('\u066B', '.')
       .replace(/[’\u066C]/g, "'")
       // The full stop of "Rs." or "kr." is not a separator.
       .replace(/([a-z])\./gi, '$1')
-      // "1.250,-" is a whole amount.
-      .replace(/(\d)[.,][-–]+/, '$1')
+      // "1.250,-" and "25,000/-" are whole amounts.
+      .replace(/(\d)[.,/][-–]+(?=\D*$)/, '$1')
       .replace(/\s+/g, ' ')
-      .trim()
   );
 }
 

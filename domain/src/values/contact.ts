@@ -1,26 +1,23 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { createTextSchema } from './text';
+import { createTextSchema, normalisePastedText } from './text';
 
-// Zero-width and direction marks, which a value pasted from a contact card often contains.
-const INVISIBLE_MARKS = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 const PHONE_NUMBER = /^([+\d\s()./\-\u2010-\u2015]+?)(?:[\s,]*(?:extension|ext\.?|x|#)\s*(\d+))?$/i;
-const MIN_PHONE_LENGTH = 3;
+// E.164 allows 15 digits after the international prefix, so two numbers in one field do not match.
+const DIAL_DIGITS = /^(\+|00)?\d{3,15}$/;
+// Unlike zod's default pattern, this accepts "&" and "=" before the "@", and a Punycode TLD.
+const EMAIL_ADDRESS = /^[\w'&+=-]+(\.[\w'&+=-]+)*@([a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/;
 const EMAIL_MESSAGE = 'Enter an email address such as name@example.com';
 
-const emailFormatSchema = z.email().max(LIMITS.emailLength);
-
-function normalisePastedText(text: string): string {
-  return text.normalize('NFKC').replace(INVISIBLE_MARKS, '').trim();
-}
+const emailFormatSchema = z.email({ pattern: EMAIL_ADDRESS }).max(LIMITS.emailLength);
 
 /** Returns the dialable part of `phone` for a `tel:` URL, or null if `phone` is not a number. */
 export function getDialString(phone: string): string | null {
   const [, number = '', extension] = PHONE_NUMBER.exec(phone) ?? [];
   // In "+44 (0)20 …" the trunk prefix "(0)" is not dialled.
-  const digits = number.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^+\d]/g, '');
-  if (digits.length < MIN_PHONE_LENGTH) return null;
+  const digits = number.replace(/(\d\D*)\(0\)/, '$1').replace(/[^+\d]/g, '');
+  if (!DIAL_DIGITS.test(digits)) return null;
   return extension ? `${digits},${extension}` : digits;
 }
 

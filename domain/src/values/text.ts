@@ -3,6 +3,9 @@ import { z } from 'zod';
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 
+// Zero-width and direction marks, which text pasted from a contact card often contains.
+const INVISIBLE_MARKS = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
+
 // Letters that Unicode normalisation does not decompose into a base letter and an accent.
 const BASE_LETTERS: Record<string, string> = {
   ß: 'ss',
@@ -26,10 +29,15 @@ export function createTextSchema(maxLength: number) {
     );
 }
 
+/** Trims `text`, converts full-width characters to ASCII and removes invisible marks. */
+export function normalisePastedText(text: string): string {
+  return text.normalize('NFKC').replace(INVISIBLE_MARKS, '').trim();
+}
+
 /** Lower-cases `text` and removes accents, apostrophes and repeated white space. */
 export function normaliseSearchText(text: string): string {
   return text
-    .replace(/['‘’ʼ`´]/g, '')
+    .replace(/['‘’ʼ`´＇]/g, '')
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
