@@ -1,0 +1,39 @@
+import type { PaperSize } from '@doorsill/mobile/src/documents/paper';
+import type { Browser } from 'playwright-core';
+import { extractLinks, extractText, getDocumentProxy, inspectPages } from 'unpdf';
+
+export interface PdfPage {
+  /** One line for each printed line. */
+  text: string;
+  /** The URL of each link annotation. */
+  links: string[];
+  imageCount: number;
+}
+
+/** Prints `html` with Chromium, which is also Android's print engine. */
+export async function renderPdf(
+  browser: Browser,
+  html: string,
+  paperSize: PaperSize
+): Promise<Uint8Array> {
+  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+  try {
+    await page.setContent(html);
+    return await page.pdf({ format: paperSize });
+  } finally {
+    await page.close();
+  }
+}
+
+export async function readPdf(bytes: Uint8Array): Promise<PdfPage[]> {
+  // PDF.js detaches the buffer that it receives, so it gets a copy.
+  const pdf = await getDocumentProxy(new Uint8Array(bytes));
+  const { text } = await extractText(pdf);
+  const { links } = await extractLinks(pdf);
+  const { pages } = await inspectPages(pdf);
+  return pages.map(({ imageCount }, index) => ({
+    text: text[index] ?? '',
+    links: links[index] ?? [],
+    imageCount,
+  }));
+}

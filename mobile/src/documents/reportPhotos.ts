@@ -1,0 +1,54 @@
+import {
+  formatPhotoTime,
+  html,
+  type InspectionItem,
+  type ItemPhoto,
+  type SafeHtml,
+} from '@doorsill/domain';
+
+import { renderPrintedUrl } from './printedUrl';
+
+interface ReportPhoto {
+  /** Null if the thumbnail is not on this phone. */
+  thumbnailBase64: string | null;
+  /** Null until the photo is uploaded. */
+  fullUrl: string | null;
+}
+
+/** Keyed by photo id. */
+export type ReportPhotos = ReadonlyMap<string, ReportPhoto>;
+
+// In a third of the page's width, a longer URL would print smaller than 5 points.
+const MAX_THREE_COLUMN_URL_LENGTH = 52;
+
+function getColumnCount(photos: ReportPhotos): number {
+  const hasLongUrl = [...photos.values()].some(
+    ({ fullUrl }) => fullUrl !== null && fullUrl.length > MAX_THREE_COLUMN_URL_LENGTH
+  );
+  return hasLongUrl ? 2 : 3;
+}
+
+function renderPhoto(photo: ItemPhoto, spaceLabel: string, photos: ReportPhotos): SafeHtml {
+  const { thumbnailBase64, fullUrl } = photos.get(photo.id) ?? {};
+  const image = thumbnailBase64
+    ? html`<img src="data:image/jpeg;base64,${thumbnailBase64}" alt="Photo of ${spaceLabel}">`
+    : html`<span class="caption">${fullUrl ? 'Open the link to view' : 'No preview yet'}</span>`;
+  const thumbnail = html`<div class="thumbnail">${image}</div>
+    <p class="caption">${formatPhotoTime(photo)}</p>`;
+  return fullUrl
+    ? html`<a href="${fullUrl}">${thumbnail}${renderPrintedUrl(fullUrl)}</a>`
+    : html`<div>${thumbnail}<p class="caption pending">upload pending</p></div>`;
+}
+
+/** Returns one block for each row, because WebKit slices a multi-row grid at a page break. */
+export function renderPhotoRows(item: InspectionItem, photos: ReportPhotos): SafeHtml[] {
+  const columnCount = getColumnCount(photos);
+  const cells = item.photos.map((photo) => renderPhoto(photo, item.spaceLabel, photos));
+  const rows: SafeHtml[] = [];
+  for (let index = 0; index < cells.length; index += columnCount) {
+    rows.push(html`<div class="photo-row unbreakable" style="--column-count: ${columnCount}">
+      ${cells.slice(index, index + columnCount)}
+    </div>`);
+  }
+  return rows;
+}

@@ -1,0 +1,5 @@
+import type { HtmlDocument, MailDraft } from '../services/device/types';
+
+export interface SendableDocument extends HtmlDocument {
+  mailDraft: MailDraft;
+}
