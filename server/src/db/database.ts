@@ -1,0 +1,45 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+export type Database = Omit<NodePgDatabase, 'transaction'> & { $client: pg.Pool };
+export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
+
+export function createDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without listeners, a dropped connection (idle or in use) is an uncaught exception.
+  const logConnectionError = (error: Error) =>
+    logger.warn({ err: error }, 'PostgreSQL connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return drizzle(pool, DRIZZLE_OPTIONS);
+}
+
+/** Drizzle's `transaction` on a pool never releases a connection on which BEGIN fails. */
+export async function runTransaction<Result>(
+  database: Database,
+  run: (transaction: Transaction) => Promise<Result>,
+  config?: PgTransactionConfig
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle(client, DRIZZLE_OPTIONS).transaction(run, config);
+  } finally {
+    client.release();
+  }
+}
+
+/** For a statement that returns exactly one row by construction, such as `INSERT … RETURNING`. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (!row || rows.length > 1) throw new Error(`Expected 1 row, received ${rows.length}`);
+  return row;
+}

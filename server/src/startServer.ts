@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { mkdir } from 'node:fs/promises';
+import { createServer } from 'node:http';
+
+import express, { type RequestHandler } from 'express';
+import { run } from 'graphile-worker';
+
+import { createApp } from './app';
+import { migrateDatabase } from './db/migrate';
+import { createDependencies, type Dependencies, type DependencyOptions } from './dependencies';
+import { listenOnPort } from './http/listen';
+import { createWorkerOptions } from './jobs/workerOptions';
+
+interface ServerOptions extends DependencyOptions {
+  /** Runs before the app. */
+  middleware?: RequestHandler[];
+}
+
+interface RunningServer {
+  port: number;
+  dependencies: Dependencies;
+  /** Stops accepting work, waits for running requests and jobs, then closes the pool. */
+  close(): Promise<void>;
+}
+
+/** Migrates the database, serves the API and runs jobs. */
+export async function startServer({
+  middleware = [],
+  ...options
+}: ServerOptions): Promise<RunningServer> {
+  const dependencies = createDependencies(options);
+  const { config, database } = dependencies;
+  await migrateDatabase(database);
+  await mkdir(config.photoDirectory, { recursive: true });
+
+  const httpServer = createServer(express().use(...middleware, createApp(dependencies)));
+  const port = await listenOnPort(httpServer, config.port);
+  const worker = await run(createWorkerOptions(dependencies));
+
+  async function close() {
+    await Promise.all([once(httpServer.close(), 'close'), worker.stop()]);
+    await database.$client.end();
+  }
+  return { port, dependencies, close };
+}
