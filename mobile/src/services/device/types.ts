@@ -16,6 +16,8 @@ export interface DeviceEvents {
   /** Calls `listener` with the current state, and then on each change. */
   addConnectivityListener(listener: (isConnected: boolean) => void): () => void;
   addForegroundListener(listener: () => void): () => void;
+  /** Calls `listener` instead of navigating when the user presses Android's back button. */
+  addBackButtonListener(listener: () => void): () => void;
 }
 
 export interface RandomSource {
