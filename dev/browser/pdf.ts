@@ -1,6 +1,6 @@
 import type { PaperSize } from '@doorsill/mobile/src/documents/paper';
 import type { Browser } from 'playwright-core';
-import { extractLinks, extractText, getDocumentProxy, inspectPages } from 'unpdf';
+import { extractText, getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 
 export interface PdfPage {
   /** One line for each printed line. */
@@ -26,14 +26,20 @@ export async function renderPdf(
 }
 
 export async function readPdf(bytes: Uint8Array): Promise<PdfPage[]> {
+  const { OPS } = await getResolvedPDFJS();
   // PDF.js detaches the buffer that it receives, so it gets a copy.
   const pdf = await getDocumentProxy(new Uint8Array(bytes));
-  const { text } = await extractText(pdf);
-  const { links } = await extractLinks(pdf);
-  const { pages } = await inspectPages(pdf);
-  return pages.map(({ imageCount }, index) => ({
-    text: text[index] ?? '',
-    links: links[index] ?? [],
-    imageCount,
-  }));
+  const { text: pageTexts } = await extractText(pdf);
+  return Promise.all(
+    pageTexts.map(async (text, index) => {
+      const page = await pdf.getPage(index + 1);
+      const annotations = (await page.getAnnotations()) as { url?: string }[];
+      const { fnArray: operators } = await page.getOperatorList();
+      return {
+        text,
+        links: annotations.flatMap(({ url }) => url ?? []),
+        imageCount: operators.filter((operator) => operator === OPS.paintImageXObject).length,
+      };
+    })
+  );
 }
