@@ -16,7 +16,7 @@ const FREE_CREDIT = {
 
 function serialiseUser(row: typeof users.$inferSelect): User {
   const { id, email, notifyEmail, credits, createdAt } = row;
-  return { id, email, notifyEmail, credits, createdAt: createdAt.toISOString() };
+  return { id, email, notifyEmail, credits, createdAt };
 }
 
 /** A new user gets the free credit. Concurrent calls for one `email` create one user. */
@@ -31,10 +31,14 @@ export async function findOrCreateUser(transaction: Transaction, email: string):
   return serialiseUser(getOnlyRow(rows));
 }
 
-export async function getUser(database: Database | Transaction, userId: string): Promise<User> {
+export async function getUserRow(database: Database | Transaction, userId: string) {
   const [row] = await database.select().from(users).where(eq(users.id, userId));
   if (!row) throw new ApiError('unauthorized', `userId ${userId} was deleted`);
-  return serialiseUser(row);
+  return row;
+}
+
+export async function getUser(database: Database | Transaction, userId: string): Promise<User> {
+  return serialiseUser(await getUserRow(database, userId));
 }
 
 export async function setNotifyEmail(

@@ -29,10 +29,6 @@ export async function recordCreditTxn(
   return { creditTxnId: creditTxn.id, credits: user.credits };
 }
 
-export function serialiseCreditTxn({
-  ownerId,
-  at,
-  ...row
-}: typeof creditTxns.$inferSelect): CreditTxn {
-  return { ...row, userId: ownerId, at: at.toISOString() };
+export function serialiseCreditTxn({ ownerId, ...row }: typeof creditTxns.$inferSelect): CreditTxn {
+  return { ...row, userId: ownerId };
 }

@@ -12,6 +12,7 @@ import { sql } from 'drizzle-orm';
 import {
   bigint,
   check,
+  customType,
   date,
   foreignKey,
   index,
@@ -21,13 +22,20 @@ import {
   pgTable,
   primaryKey,
   text,
-  timestamp,
   unique,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 
-const defineInstant = () => timestamp({ withTimezone: true, precision: 3 });
+/** A timestamp that is read and written as an ISO 8601 string, as in the API. */
+const defineInstant = customType<{ data: string; driverData: string }>({
+  dataType: () => 'timestamp (3) with time zone',
+  fromDriver: (value) => new Date(value).toISOString(),
+});
+const defineCurrentInstant = () =>
+  defineInstant()
+    .notNull()
+    .default(sql`now()`);
 const defineVersion = () => bigint({ mode: 'number' }).notNull();
 const defineUserReference = () =>
   uuid()
@@ -41,8 +49,8 @@ function defineRecordColumns(largestColumnName: string) {
     id: uuid().notNull(),
     version: defineVersion(),
     lastClientId: uuid(),
-    createdAt: defineInstant().notNull().defaultNow(),
-    updatedAt: defineInstant().notNull().defaultNow(),
+    createdAt: defineCurrentInstant(),
+    updatedAt: defineCurrentInstant(),
     /** Lets `GET /sync` bound the size of a page without reading the rows. */
     byteCount: integer()
       .notNull()
@@ -58,7 +66,7 @@ export const users = pgTable(
     notifyEmail: text().notNull(),
     credits: integer().notNull().default(0),
     syncVersion: defineVersion().default(0),
-    createdAt: defineInstant().notNull().defaultNow(),
+    createdAt: defineCurrentInstant(),
   },
   () => [check('users_credits_check', sql`credits >= 0`)]
 );
@@ -68,7 +76,7 @@ export const sessions = pgTable(
   {
     tokenHash: text().primaryKey(),
     userId: defineUserReference(),
-    lastUsedAt: defineInstant().notNull().defaultNow(),
+    lastUsedAt: defineCurrentInstant(),
   },
   (table) => [index().on(table.userId)]
 );
@@ -97,7 +105,7 @@ export const creditTxns = pgTable(
     /** The store's purchase id for `purchase`, the lease id for `finalise`. */
     externalRef: text(),
     description: text().notNull(),
-    at: defineInstant().notNull().defaultNow(),
+    at: defineCurrentInstant(),
     version: defineVersion(),
   },
   (table) => [

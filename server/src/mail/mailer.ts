@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { z } from 'zod';
 
 // The reminder job holds a row lock while it sends, and the app aborts a request after 15 seconds.
 const SMTP_TIMEOUT_MS = 10_000;
@@ -26,4 +27,14 @@ export function createMailer(smtpUrl: string, from: string): Mailer {
     },
     { from }
   );
+}
+
+const recipientRejectionSchema = z.object({
+  command: z.literal('RCPT TO'),
+  responseCode: z.int().min(500),
+});
+
+/** Returns whether `error` from `sendMail` is a permanent rejection of the recipient's address. */
+export function isRecipientRejected(error: unknown): boolean {
+  return recipientRejectionSchema.safeParse(error).success;
 }
