@@ -7,7 +7,7 @@ import { idSchema } from './record';
  * The thumbnail format of both the phone and the server. Reports embed thumbnails, so these values
  * set the size of a report's PDF.
  */
-export const THUMBNAIL = { maxEdgePixels: 400, jpegQuality: 60 } as const;
+export const THUMBNAIL = { maxEdgePixels: 360, jpegQuality: 50 } as const;
 
 /** A photo as an inspection item lists it. */
 export const itemPhotoSchema = z.object({

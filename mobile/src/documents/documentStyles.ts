@@ -3,12 +3,20 @@ import { PALETTES, SafeHtml } from '@doorsill/domain';
 import { PAGE_MARGIN_POINTS } from './paper';
 
 const colors = PALETTES.light;
+const FONT_FAMILY = "'Helvetica Neue', Roboto, Arial, sans-serif";
 
 // WebKit ignores `break-after: avoid`, so a heading shares an `.unbreakable` block with its text.
 // Only iOS supports `-webkit-touch-callout`; there the printer adapter sets the page margins.
 export const DOCUMENT_STYLES = new SafeHtml(`
   @supports not (-webkit-touch-callout: none) {
-    @page { margin: ${PAGE_MARGIN_POINTS}pt; }
+    @page {
+      margin: ${PAGE_MARGIN_POINTS}pt;
+      @bottom-right {
+        content: 'Page ' counter(page) ' of ' counter(pages);
+        color: ${colors.muted};
+        font: 10px ${FONT_FAMILY};
+      }
+    }
   }
   * { box-sizing: border-box; margin: 0; padding: 0; }
   html {
@@ -19,7 +27,7 @@ export const DOCUMENT_STYLES = new SafeHtml(`
   body {
     background: ${colors.surface};
     color: ${colors.foreground};
-    font: 13px/1.5 'Helvetica Neue', Roboto, Arial, sans-serif;
+    font: 13px/1.5 ${FONT_FAMILY};
     overflow-wrap: anywhere;
   }
   main { position: relative; }
@@ -67,7 +75,7 @@ export const DOCUMENT_STYLES = new SafeHtml(`
     position: absolute;
     inset: 0;
     overflow: hidden;
-    color: ${colors.neutral}1F;
+    color: ${colors.neutral}2B;
     font-size: 110px;
     font-weight: bold;
     line-height: 3.8;

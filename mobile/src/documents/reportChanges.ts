@@ -46,8 +46,6 @@ export function renderChanges({ pairs, unpairedMoveInItems }: InspectionComparis
   const omittedLabels = unpairedMoveInItems.map(({ spaceLabel }) => spaceLabel);
   const omissionNotice =
     omittedLabels.length > 0 &&
-    renderNotice('neutral', 'Inspected at move-in but not at move-out', [
-      formatList(omittedLabels),
-    ]);
+    renderNotice('neutral', 'Not inspected at move-out', [formatList(omittedLabels)]);
   return html`${renderConditionNotice(pairs)}${omissionNotice}`;
 }

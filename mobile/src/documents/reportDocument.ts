@@ -46,7 +46,7 @@ function renderReportSummary({ inspection, moveIn, lease, property }: ReportInpu
 }
 
 function renderFindings({ inspection, moveIn, photos }: ReportInput): SafeHtml[] {
-  if (!moveIn) return renderSpaces(inspection.items, photos);
+  if (!moveIn) return renderSpaces(inspection, photos);
   const comparison = compareInspections(moveIn.items, inspection.items);
   return [renderChanges(comparison), ...renderPairedSpaces(comparison.pairs, photos)];
 }

@@ -1,10 +1,4 @@
-import {
-  formatPhotoTime,
-  html,
-  type InspectionItem,
-  type ItemPhoto,
-  type SafeHtml,
-} from '@doorsill/domain';
+import { formatPhotoTime, html, type ItemPhoto, type SafeHtml } from '@doorsill/domain';
 
 import { renderPrintedUrl } from './printedUrl';
 
@@ -28,22 +22,31 @@ function getColumnCount(photos: ReportPhotos): number {
   return hasLongUrl ? 2 : 3;
 }
 
-function renderPhoto(photo: ItemPhoto, spaceLabel: string, photos: ReportPhotos): SafeHtml {
+function renderPhoto(photo: ItemPhoto, caption: string, photos: ReportPhotos): SafeHtml {
   const { thumbnailBase64, fullUrl } = photos.get(photo.id) ?? {};
   const image = thumbnailBase64
-    ? html`<img src="data:image/jpeg;base64,${thumbnailBase64}" alt="Photo of ${spaceLabel}">`
+    ? html`<img src="data:image/jpeg;base64,${thumbnailBase64}" alt="Photo">`
     : html`<span class="caption">${fullUrl ? 'Open the link to view' : 'No preview yet'}</span>`;
   const thumbnail = html`<div class="thumbnail">${image}</div>
-    <p class="caption">${formatPhotoTime(photo)}</p>`;
+    <p class="caption">
+      <span class="print-only"><bdi>${caption}</bdi> · </span><time>${formatPhotoTime(photo)}</time>
+    </p>`;
   return fullUrl
     ? html`<a href="${fullUrl}">${thumbnail}${renderPrintedUrl(fullUrl)}</a>`
     : html`<div>${thumbnail}<p class="caption pending">upload pending</p></div>`;
 }
 
-/** Returns one block for each row, because WebKit slices a multi-row grid at a page break. */
-export function renderPhotoRows(item: InspectionItem, photos: ReportPhotos): SafeHtml[] {
+/**
+ * Returns one block for each row, because WebKit slices a multi-row grid at a page break. Each
+ * photo repeats `caption`, because its row can be pages away from its heading.
+ */
+export function renderPhotoRows(
+  itemPhotos: ItemPhoto[],
+  caption: string,
+  photos: ReportPhotos
+): SafeHtml[] {
   const columnCount = getColumnCount(photos);
-  const cells = item.photos.map((photo) => renderPhoto(photo, item.spaceLabel, photos));
+  const cells = itemPhotos.map((photo) => renderPhoto(photo, caption, photos));
   const rows: SafeHtml[] = [];
   for (let index = 0; index < cells.length; index += columnCount) {
     rows.push(html`<div class="photo-row unbreakable" style="--column-count: ${columnCount}">

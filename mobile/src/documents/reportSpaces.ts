@@ -4,7 +4,9 @@ import {
   CONDITION_TONES,
   html,
   INSPECTION_TYPE_LABELS,
+  type InspectionFields,
   type InspectionItem,
+  type InspectionType,
   type ItemPair,
   type SafeHtml,
 } from '@doorsill/domain';
@@ -13,7 +15,7 @@ import { renderPhotoRows, type ReportPhotos } from './reportPhotos';
 
 /** What one inspection recorded for a space. `item` is null if it did not include the space. */
 interface Finding {
-  label: string;
+  type: InspectionType;
   item: InspectionItem | null;
 }
 
@@ -21,7 +23,8 @@ export function formatCondition(condition: Condition | null): string {
   return condition ? CONDITION_LABELS[condition] : 'Not rated';
 }
 
-function renderRating({ label, item }: Finding): SafeHtml {
+function renderRating({ type, item }: Finding): SafeHtml {
+  const label = INSPECTION_TYPE_LABELS[type];
   const tone = item?.condition ? CONDITION_TONES[item.condition] : 'neutral';
   const rating = item ? formatCondition(item.condition) : 'Not inspected';
   return html`<b class="rating">${label} <span class="chip ${tone}">${rating}</span></b> `;
@@ -32,8 +35,11 @@ function hasDetails({ item }: Finding): boolean {
 }
 
 function renderFinding(finding: Finding, heading: SafeHtml | null, photos: ReportPhotos): SafeHtml {
-  const { item } = finding;
-  const [firstRow, ...otherRows] = item ? renderPhotoRows(item, photos) : [];
+  const { type, item } = finding;
+  const typeLabel = INSPECTION_TYPE_LABELS[type].toLowerCase();
+  const [firstRow, ...otherRows] = item
+    ? renderPhotoRows(item.photos, `${item.spaceLabel}, ${typeLabel}`, photos)
+    : [];
   return html`<div class="finding">
     <div class="unbreakable">
       <div class="finding-text">
@@ -56,9 +62,9 @@ function renderSpace(title: string, findings: Finding[], photos: ReportPhotos): 
   </section>`;
 }
 
-export function renderSpaces(items: InspectionItem[], photos: ReportPhotos): SafeHtml[] {
+export function renderSpaces({ type, items }: InspectionFields, photos: ReportPhotos): SafeHtml[] {
   return items.map((item, index) =>
-    renderSpace(`${index + 1}. ${item.spaceLabel}`, [{ label: 'Condition', item }], photos)
+    renderSpace(`${index + 1}. ${item.spaceLabel}`, [{ type, item }], photos)
   );
 }
 
@@ -66,9 +72,9 @@ export function renderPairedSpaces(pairs: ItemPair[], photos: ReportPhotos): Saf
   return pairs.map(({ moveIn, moveOut }, index) => {
     const isRenamed = moveIn !== null && moveIn.spaceLabel !== moveOut.spaceLabel;
     const formerLabel = isRenamed ? ` (${moveIn.spaceLabel} at move-in)` : '';
-    const findings = [
-      { label: INSPECTION_TYPE_LABELS.moveIn, item: moveIn },
-      { label: INSPECTION_TYPE_LABELS.moveOut, item: moveOut },
+    const findings: Finding[] = [
+      { type: 'moveIn', item: moveIn },
+      { type: 'moveOut', item: moveOut },
     ];
     return renderSpace(`${index + 1}. ${moveOut.spaceLabel}${formerLabel}`, findings, photos);
   });

@@ -35,7 +35,7 @@ export const REPORT_STYLES = new SafeHtml(`
     display: grid;
     grid-template-columns: repeat(var(--column-count), minmax(0, 1fr));
     gap: 10px;
-    padding-top: 6px;
+    padding-top: 8px;
   }
   .thumbnail {
     position: relative;
@@ -47,12 +47,16 @@ export const REPORT_STYLES = new SafeHtml(`
     background: ${colors['neutral-soft']};
   }
   .thumbnail img { position: absolute; width: 100%; height: 100%; border-radius: inherit; object-fit: contain; }
+  time { display: inline-block; }
   .pending { color: ${colors.warning}; }
 
   .tenant-comments { margin-top: 26px; }
   .writing-line { height: 32px; border-bottom: 1px dotted ${colors['input-border']}; }
   .tenant-comments + .signatures { padding-top: 0; border-top: none; }
 
+  @media screen {
+    .print-only { display: none; }
+  }
   @media screen and (max-width: 480px) {
     .notice { padding: 10px 12px; }
     .finding { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 6px 8px; }
