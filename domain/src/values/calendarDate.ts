@@ -34,6 +34,10 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
   return getLocalDate(addDays(parseISO(date), dayCount));
 }
 
+export function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return getLocalDate(addMonths(parseISO(date), monthCount));
+}
+
 /** Returns the number of days from `fromDate` to `toDate`; negative if `toDate` is earlier. */
 export function countDaysBetween(fromDate: CalendarDate, toDate: CalendarDate): number {
   // Date.parse reads both as UTC midnight, so daylight saving time has no effect.
@@ -59,6 +63,11 @@ export function formatShortDate(date: CalendarDate): string {
 /** Formats "1 March 2027". */
 export function formatLongDate(date: CalendarDate): string {
   return format(parseISO(date), 'd MMMM yyyy');
+}
+
+/** Formats "March 2027". */
+export function formatMonth(date: CalendarDate): string {
+  return format(parseISO(date), 'MMMM yyyy');
 }
 
 /** Formats "1 Mar 2027 – 29 Feb 2028". */
