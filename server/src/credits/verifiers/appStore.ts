@@ -1,11 +1,10 @@
-import { createPrivateKey } from 'node:crypto';
-
 import { decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
 
 import type { Config } from '../../config';
 import { ApiError } from '../../http/apiError';
 import type { StorePurchase } from '../receiptVerifier';
+import { parseSigningKey } from './signingKey';
 import { type FetchPurchase, sendStoreRequest, type StoreResponse } from './storeRequest';
 
 type Environment = 'Production' | 'Sandbox';
@@ -22,7 +21,7 @@ const transactionSchema = z.object({
   type: z.string(),
   quantity: z.number(),
   environment: z.string(),
-  appAccountToken: z.string().toLowerCase().optional(),
+  appAccountToken: z.string().optional(),
   revocationDate: z.number().optional(),
 });
 
@@ -74,7 +73,7 @@ export function createAppStoreClient(
   { bundleId, issuerId, keyId, privateKey }: NonNullable<Config['appStore']>,
   baseUrls: Record<Environment, string>
 ): FetchPurchase {
-  const signingKey = createPrivateKey(privateKey);
+  const signingKey = parseSigningKey(privateKey, 'APP_STORE_PRIVATE_KEY');
 
   return async (transactionId, signal) => {
     if (!/^\d+$/.test(transactionId)) {
@@ -96,7 +95,10 @@ export function createAppStoreClient(
     const response = await fetchTransaction('Production');
     // Production returns 401 until the app's first release.
     if (response.status === 401 || getErrorCode(response) === TRANSACTION_ID_NOT_FOUND) {
-      return parsePurchase(await fetchTransaction('Sandbox'), bundleId, 'Sandbox');
+      const sandboxResponse = await fetchTransaction('Sandbox');
+      if (getErrorCode(sandboxResponse) !== TRANSACTION_ID_NOT_FOUND) {
+        return parsePurchase(sandboxResponse, bundleId, 'Sandbox');
+      }
     }
     return parsePurchase(response, bundleId, 'Production');
   };

@@ -1,9 +1,8 @@
-import { createPrivateKey } from 'node:crypto';
-
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 
 import type { Config } from '../../config';
+import { parseSigningKey } from './signingKey';
 import { sendStoreRequest } from './storeRequest';
 
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
@@ -15,7 +14,7 @@ const tokenBodySchema = z.object({ access_token: z.string(), expires_in: z.numbe
 export function createAccessTokenCache(
   serviceAccount: NonNullable<Config['googlePlay']>['serviceAccount']
 ) {
-  const signingKey = createPrivateKey(serviceAccount.private_key);
+  const signingKey = parseSigningKey(serviceAccount.private_key, 'GOOGLE_PLAY_SERVICE_ACCOUNT');
   let cachedToken: { value: string; expiresAtMs: number } | null = null;
 
   async function requestAccessToken(signal: AbortSignal) {
