@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-
 import { loadConfig } from './config';
 import { createReceiptVerifiers } from './credits/verifiers/createReceiptVerifiers';
 import { exitWithError } from './exitWithError';
@@ -11,10 +9,12 @@ try {
   const logger = createLogger();
   const receiptVerifiers = createReceiptVerifiers(config);
   const server = await startServer({ config, logger, receiptVerifiers });
+  // The listeners stay registered: on Ctrl-C, npm and the terminal each send a signal.
+  const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   logger.info({ port: server.port }, 'Server started');
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  logger.info('Server stopping');
+  const signal = await stopSignal;
+  logger.info({ signal }, 'Server stopping');
   await server.close();
 } catch (error) {
   exitWithError(error);

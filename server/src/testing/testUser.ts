@@ -20,6 +20,10 @@ export function createTestEmail(): string {
   return `${randomUUID()}@example.com`;
 }
 
+export function createApiClient(url: string, token: string): supertest.Agent {
+  return supertest.agent(url).auth(token, { type: 'bearer' });
+}
+
 /** Signs in without a code. An existing `email` gives another session of the same account. */
 export async function createTestUser(
   { url, database }: { url: string; database: Database },
@@ -28,7 +32,7 @@ export async function createTestUser(
   const { token, user } = await runTransaction(database, (transaction) =>
     signInUser(transaction, email)
   );
-  const api = supertest.agent(url).auth(token, { type: 'bearer' });
+  const api = createApiClient(url, token);
   return { id: user.id, email, token, clientId: randomUUID(), api };
 }
 

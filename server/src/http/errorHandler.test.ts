@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+
+import { RECORD_TYPES } from '@doorsill/domain';
+import { buildProperty } from '@doorsill/domain/src/testing/factories';
+import { afterAll, expect, it } from 'vitest';
+
+import { putRecord } from '../testing/requests';
+import { startTestServer } from '../testing/testServer';
+import { createTestUser } from '../testing/testUser';
+
+const server = await startTestServer();
+const user = await createTestUser(server);
+afterAll(server.close);
+
+it('returns 400 that names the cause for malformed JSON', async () => {
+  const response = await user.api.patch('/me').type('json').send('{"notifyEmail":').expect(400);
+
+  expect(response.body).toEqual({
+    code: 'malformed_request',
+    message: expect.stringContaining('JSON'),
+  });
+});
+
+it('returns 400 for a malformed URL escape', async () => {
+  const response = await user.api.delete('/leases/%E0%A4%A').expect(400);
+
+  expect(response.body.code).toBe('malformed_request');
+});
+
+it.each(RECORD_TYPES)('returns 400 for a PUT to %s without a body', async (type) => {
+  const response = await user.api.put(`/${type}/${randomUUID()}`).expect(400);
+
+  expect(response.body.fieldErrors).toHaveProperty('body');
+});
+
+it.each([
+  [2_000_000, 200],
+  [2_100_000, 413],
+])('answers a JSON body of %i bytes with %i', async (byteCount, expectedStatus) => {
+  const fields = buildProperty({ padding: 'x'.repeat(byteCount) });
+
+  expect((await putRecord(user, 'properties', fields)).status).toBe(expectedStatus);
+});
+
+it('returns 415 for an unsupported charset', async () => {
+  const response = await user.api.patch('/me').type('application/json; charset=latin1').send('{}');
+
+  expect(response.body.code).toBe('unsupported_media_type');
+});
+
+it('returns 404 in the error format for an unknown route', async () => {
+  const response = await user.api.get('/tenants').expect(404);
+
+  expect(response.body).toEqual({ code: 'not_found', message: 'No route matches GET /tenants' });
+});
