@@ -39,19 +39,16 @@ function createImageHandler(
     const [photo] = await database.select().from(photos).where(eq(photos.token, params.token));
     if (!photo) return next();
     const fileName = getPhotoFileName(photo.token, variant);
-    response.sendFile(
-      fileName,
-      { root: config.photoDirectory },
-      (error?: NodeJS.ErrnoException) => {
-        if (!error || CLIENT_ABORT_CODES.includes(error.code ?? '')) return;
-        // The message of a file system error has the path and the token, so it is replaced.
-        next(
-          error.code
-            ? new Error(`Cannot read ${variant} of photoId ${photo.id}: ${error.code}`)
-            : error
-        );
-      }
-    );
+    const options = { root: config.photoDirectory, acceptRanges: false };
+    response.sendFile(fileName, options, (error?: NodeJS.ErrnoException) => {
+      if (!error || CLIENT_ABORT_CODES.includes(error.code ?? '')) return;
+      // The message of a file system error has the path and the token, so it is replaced.
+      next(
+        error.code
+          ? new Error(`Cannot read ${variant} of photoId ${photo.id}: ${error.code}`)
+          : error
+      );
+    });
   };
 }
 
