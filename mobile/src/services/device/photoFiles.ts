@@ -33,7 +33,7 @@ export function createPhotoFiles(userId: string): PhotoFiles {
     async listPhotoIds(variant) {
       const directory = new Directory(getAccountDirectory(), variant);
       if (!directory.exists) return [];
-      return directory.list().map((file) => Paths.basename(file, PHOTO_EXTENSION));
+      return directory.list().map(({ name }) => name.replace(PHOTO_EXTENSION, ''));
     },
 
     getUri: (photoId, variant) => getFile(photoId, variant).uri,

@@ -1,0 +1,82 @@
+import { EventEmitter } from 'node:events';
+
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+
+import { createDeviceEvents } from './deviceEvents';
+
+let emitter, deviceEvents, listener;
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  emitter = new EventEmitter();
+  NetInfo.addEventListener.mockImplementation((handler) => {
+    emitter.on('network', handler);
+    return () => emitter.off('network', handler);
+  });
+  AppState.addEventListener.mockImplementation((_eventName, handler) => {
+    emitter.on('appState', handler);
+    return { remove: () => emitter.off('appState', handler) };
+  });
+  deviceEvents = createDeviceEvents('https://api.example.com');
+  listener = jest.fn();
+});
+
+it('points the reachability probe at the API', () => {
+  expect(NetInfo.configure).toHaveBeenCalledWith(
+    expect.objectContaining({ reachabilityUrl: 'https://api.example.com/health' })
+  );
+});
+
+it.each(['addConnectivityListener', 'addForegroundListener'])(
+  'removes every subscription of %s',
+  (methodName) => {
+    const removeListener = deviceEvents[methodName](listener);
+
+    removeListener();
+
+    expect(emitter.eventNames()).toEqual([]);
+  }
+);
+
+describe('addConnectivityListener', () => {
+  it.each([
+    [{ isConnected: true, isInternetReachable: null }, true],
+    [{ isConnected: null, isInternetReachable: null }, true],
+    [{ isConnected: false, isInternetReachable: false }, false],
+  ])('reports %j as %s', (state, expectedIsConnected) => {
+    deviceEvents.addConnectivityListener(listener);
+
+    emitter.emit('network', state);
+
+    expect(listener).toHaveBeenCalledWith(expectedIsConnected);
+  });
+
+  it('reports only changes', () => {
+    deviceEvents.addConnectivityListener(listener);
+
+    [true, true, false, false, true].forEach((isConnected) =>
+      emitter.emit('network', { isConnected })
+    );
+
+    expect(listener.mock.calls).toEqual([[true], [false], [true]]);
+  });
+
+  it('refreshes the state when the app returns to the foreground', () => {
+    deviceEvents.addConnectivityListener(listener);
+
+    emitter.emit('appState', 'active');
+
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('addForegroundListener', () => {
+  it('calls the listener only when the app becomes active', () => {
+    deviceEvents.addForegroundListener(listener);
+
+    ['inactive', 'background', 'active'].forEach((state) => emitter.emit('appState', state));
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+});
