@@ -1,5 +1,5 @@
 import type { PaperSize } from '@doorsill/mobile/src/documents/paper';
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 import { extractText, getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 
 export interface PdfPage {
@@ -10,6 +10,16 @@ export interface PdfPage {
   imageCount: number;
 }
 
+/** Replaces the content of `page`, which is quicker than opening a page for each document. */
+export async function renderPdfInPage(
+  page: Page,
+  html: string,
+  paperSize: PaperSize
+): Promise<Uint8Array> {
+  await page.setContent(html);
+  return page.pdf({ format: paperSize });
+}
+
 /** Prints `html` with Chromium, which is also Android's print engine. */
 export async function renderPdf(
   browser: Browser,
@@ -18,8 +28,7 @@ export async function renderPdf(
 ): Promise<Uint8Array> {
   const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
   try {
-    await page.setContent(html);
-    return await page.pdf({ format: paperSize });
+    return await renderPdfInPage(page, html, paperSize);
   } finally {
     await page.close();
   }
