@@ -64,6 +64,20 @@ function getPlaceholderValues(lease: LeaseFields, property: PropertySnapshot): P
   };
 }
 
+function expandTerms(terms: Term[], values: PlaceholderValues): AgreementTerm[] {
+  return terms.map(({ id, title, body }) => ({
+    id,
+    title: expandPlaceholders(title, values),
+    paragraphs: body.split(/\n\s*\n/).map((text) => expandPlaceholders(text.trimEnd(), values)),
+  }));
+}
+
+/** Returns the terms of `template` with each placeholder as its own value: `{tenantName}`. */
+export function buildTemplatePreview(template: TemplateFields): AgreementTerm[] {
+  const values = Object.fromEntries(PLACEHOLDER_NAMES.map((name) => [name, [`{${name}}`]]));
+  return expandTerms(template.terms, values as PlaceholderValues);
+}
+
 /**
  * Builds the agreement of `lease`. `property` and `template` are the records that its `propertyId`
  * and `templateId` refer to; a finalised lease ignores both and uses its snapshots.
@@ -75,11 +89,7 @@ export function buildAgreement(
 ): Agreement {
   const leaseProperty = getLeaseProperty(lease, property);
   const values = getPlaceholderValues(lease, leaseProperty);
-  const terms = getLeaseTerms(lease, template).map(({ id, title, body }) => ({
-    id,
-    title: expandPlaceholders(title, values),
-    paragraphs: body.split(/\n\s*\n/).map((text) => expandPlaceholders(text.trimEnd(), values)),
-  }));
+  const terms = expandTerms(getLeaseTerms(lease, template), values);
   const unknownPlaceholders = terms
     .flatMap(({ title, paragraphs }) => [...title, ...paragraphs.flat()])
     .filter(({ kind }) => kind === 'unknown')
