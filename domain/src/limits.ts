@@ -12,6 +12,8 @@ export const LIMITS = {
   termTitleLength: 100,
   termBodyLength: 4000,
   tenantCount: 6,
+  /** The length of a list before its empty elements are dropped. It bounds the validation time. */
+  unfilteredListLength: 1000,
   commentLength: 1000,
   photosPerItem: 20,
   amountIntegerDigits: 12,

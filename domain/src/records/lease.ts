@@ -23,6 +23,7 @@ export const RENT_PERIOD_LABELS: Record<RentFrequency, string> = {
 
 const tenantsSchema = z
   .array(contactSchema)
+  .max(LIMITS.unfilteredListLength)
   .overwrite((tenants) => tenants.filter(({ name, phone, email }) => name || phone || email))
   .max(LIMITS.tenantCount, `A lease has at most ${LIMITS.tenantCount} tenants`)
   .refine((tenants) => tenants.some(({ name }) => name !== ''), {

@@ -20,6 +20,7 @@ export const propertyFieldsSchema = z.object({
   name: createTextSchema(LIMITS.nameLength).min(1, 'Enter a name for the property'),
   addressLines: z
     .array(createTextSchema(LIMITS.addressLineLength))
+    .max(LIMITS.unfilteredListLength)
     .overwrite((lines) => lines.filter((line) => line !== ''))
     .max(LIMITS.addressLineCount, `Use at most ${LIMITS.addressLineCount} address lines`),
   type: z.enum(PROPERTY_TYPES),

@@ -14,6 +14,8 @@ const emailFormatSchema = z.email({ pattern: EMAIL_ADDRESS }).max(LIMITS.emailLe
 
 /** Returns the dialable part of `phone` for a `tel:` URL, or null if `phone` is not a number. */
 export function getDialString(phone: string): string | null {
+  // PHONE_NUMBER takes quadratic time, and zod runs a refinement after a failed length check too.
+  if (phone.length > LIMITS.phoneLength) return null;
   const [, number = '', extension] = PHONE_NUMBER.exec(phone) ?? [];
   // In "+44 (0)20 …" the trunk prefix "(0)" is not dialled.
   const digits = number.replace(/(\d\D*)\(0\)/, '$1').replace(/[^+\d]/g, '');
