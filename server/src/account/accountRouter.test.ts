@@ -1,6 +1,6 @@
+import { getTableName, isTable } from 'drizzle-orm';
 import supertest from 'supertest';
 import { afterAll, describe, expect, it } from 'vitest';
-import { getTableName, isTable } from 'drizzle-orm';
 
 import * as schema from '../db/schema';
 import {

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { RECORD_TYPES } from '@doorsill/domain';
 import { buildProperty } from '@doorsill/domain/src/testing/factories';
+import { sql } from 'drizzle-orm';
 import { afterAll, expect, it } from 'vitest';
 
+import { runWriteTransaction } from '../db/writeTransaction';
 import { putRecord } from '../testing/requests';
 import { startTestServer } from '../testing/testServer';
 import { createTestUser } from '../testing/testUser';
@@ -52,4 +54,21 @@ it('returns 404 in the error format for an unknown route', async () => {
   const response = await user.api.get('/tenants').expect(404);
 
   expect(response.body).toEqual({ code: 'not_found', message: 'No route matches GET /tenants' });
+});
+
+it('returns 503 for a request whose PostgreSQL connection is dropped', async () => {
+  const dropBlockedConnections = () =>
+    server.database.execute(sql`
+      select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'
+    `);
+
+  // The account's lock blocks the PUT until its connection is dropped.
+  const response = await runWriteTransaction(server.database, user.id, async () => {
+    const pendingResponse = Promise.resolve(putRecord(user, 'properties', buildProperty()));
+    await expect.poll(dropBlockedConnections, { timeout: 30_000 }).toMatchObject({ rowCount: 1 });
+    return pendingResponse;
+  });
+
+  expect(response).toMatchObject({ status: 503, body: { code: 'database_unavailable' } });
 });

@@ -34,7 +34,7 @@ export const handleUnknownRoute: RequestHandler = (request) => {
   throw new ApiError('not_found', `No route matches ${request.method} ${request.path}`);
 };
 
-export const handleError: ErrorRequestHandler = (error, _request, response, next) => {
+export const handleError: ErrorRequestHandler = (error: Error, _request, response, next) => {
   if (response.headersSent) return next(error);
   const { code, headers, body } = convertToApiError(error);
   const status = ERROR_STATUSES[code];

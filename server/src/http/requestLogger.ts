@@ -1,12 +1,15 @@
-import type { Request, RequestHandler, Response } from 'express';
+import type { IRoute, Request, RequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
 
 import { serialiseError } from '../logger';
 
+function addRoute({ route }: { route?: IRoute }, entry: object) {
+  return { ...entry, route: route?.path };
+}
+
 /** Logs the route pattern and never the URL or the headers, which contain tokens. */
 export function createRequestLogger(logger: Logger): RequestHandler {
-  const addRoute = (request: Request, entry: object) => ({ ...entry, route: request.route?.path });
   return pinoHttp<Request, Response>({
     logger,
     wrapSerializers: false,
@@ -16,7 +19,7 @@ export function createRequestLogger(logger: Logger): RequestHandler {
       err: serialiseError,
     },
     customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
-    customSuccessObject: (request, _response, entry) => addRoute(request, entry),
-    customErrorObject: (request, _response, _error, entry) => addRoute(request, entry),
+    customSuccessObject: (request, _response, entry: object) => addRoute(request, entry),
+    customErrorObject: (request, _response, _error, entry: object) => addRoute(request, entry),
   });
 }

@@ -44,6 +44,13 @@ it.each([
   ['a negative amount', 'rentAmount', 'leases', buildLease({ rentAmount: '-1' })],
   ['a float', 'rentAmount', 'leases', buildLease({ rentAmount: 1250.5 })],
   ['7 tenants', 'tenants', 'leases', buildLease({ tenants: buildList(7, buildContact) })],
+  ['500,000 tenants', 'tenants', 'leases', buildLease({ tenants: Array(500_000).fill({}) })],
+  [
+    'a 1 MB phone number',
+    'landlord.phone',
+    'leases',
+    buildLease({ landlord: buildContact({ phone: `1${' '.repeat(1e6)}!` }) }),
+  ],
   ['a null tenant', 'tenants.0', 'leases', buildLease({ tenants: [null] })],
   ['a null item', 'items.0', 'inspections', buildInspection({ items: [null] })],
   ['a string', 'items', 'inspections', buildInspection({ items: 'Kitchen' })],
@@ -110,6 +117,12 @@ it('names the path and the value in the message, and gives user text in fieldErr
     message: expect.stringContaining('tenants.0.email is invalid (received "maya@")'),
     fieldErrors: { 'tenants.0.email': 'Enter an email address such as name@example.com' },
   });
+});
+
+it('names the value of a field that fails a cross-field check', async () => {
+  const response = await putRecord(user, 'leases', buildLease({ endDate: '2025-01-01' }));
+
+  expect(response.body.message).toContain('endDate is invalid (received "2025-01-01")');
 });
 
 it('reports the first message of a field that has several', async () => {

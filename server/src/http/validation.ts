@@ -4,10 +4,13 @@ import { z } from 'zod';
 import { ApiError } from './apiError';
 
 const MAX_VALUE_LENGTH = 60;
-// A 2 MB body can have millions of issues.
 const MAX_ISSUE_COUNT = 100;
 
 export const idParamsSchema = z.object({ id: idSchema });
+
+function getValueAtPath(input: unknown, path: PropertyKey[]): unknown {
+  return path.reduce<unknown>((value, key) => Reflect.get(Object(value), key), input);
+}
 
 function formatValue(value: unknown): string {
   if (Array.isArray(value)) return `an array of length ${value.length}`;
@@ -19,7 +22,7 @@ function formatValue(value: unknown): string {
 
 /** Returns `input` as `schema` parses it, or throws `validation_failed`. */
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
-  const result = schema.safeParse(input, { reportInput: true });
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
 
   const fieldErrors: Record<string, string> = {};
@@ -28,9 +31,8 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
     const path = issue.path.join('.') || 'body';
     if (path in fieldErrors) continue;
     fieldErrors[path] = issue.message;
-    descriptions.push(
-      `${path} is invalid (received ${formatValue(issue.input)}): ${issue.message}`
-    );
+    const value = formatValue(getValueAtPath(input, issue.path));
+    descriptions.push(`${path} is invalid (received ${value}): ${issue.message}`);
   }
   throw new ApiError('validation_failed', descriptions.join('; '), { fieldErrors });
 }

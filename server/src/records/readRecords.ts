@@ -23,7 +23,7 @@ function omitInternalColumns<Columns extends { ownerId: unknown; byteCount: unkn
   return recordColumns;
 }
 
-export const RECORD_COLUMNS = {
+const RECORD_COLUMNS = {
   properties: omitInternalColumns(getTableColumns(properties)),
   templates: omitInternalColumns(getTableColumns(templates)),
   leases: omitInternalColumns(getTableColumns(leases)),

@@ -24,10 +24,11 @@ function renderLink(url: string, label: string) {
 }
 
 function renderTenant({ name, phone, email }: Contact) {
+  const mailtoUrl = `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
   return html`<div style="padding: 12px 0; border-bottom: 1px solid ${colors.border}">
     <div style="font-weight: 600">${name}</div>
     ${phone && renderLink(`tel:${getDialString(phone)}`, phone)}
-    ${email && renderLink(`mailto:${email}`, email)}
+    ${email && renderLink(mailtoUrl, email)}
   </div>`;
 }
 
