@@ -68,12 +68,17 @@ export default defineConfig(
     files: ['**/*.{js,cjs,mjs}'],
     languageOptions: { globals: globals.node },
   },
+  { name: 'jest', files: TEST_FILES, languageOptions: { globals: globals.jest } },
   {
     name: 'typescript',
     files: ['**/*.{ts,mts,tsx}'],
     extends: [tseslint.configs.recommended],
     rules: {
       eqeqeq: 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
@@ -92,6 +97,8 @@ export default defineConfig(
       '@typescript-eslint/return-await': ['error', 'error-handling-correctness-only'],
       // An async function without await is how a synchronous throw becomes a rejection.
       '@typescript-eslint/require-await': 'off',
+      // Services, stores and props hold closures, so destructuring one of their methods is safe.
+      '@typescript-eslint/unbound-method': 'off',
     },
   },
   {
