@@ -30,7 +30,7 @@ export function createApiClient(apiUrl: string, token: string) {
   ): Promise<RecordsByType[Type]> {
     const body = { ...fields, baseVersion: fields.version ?? 0, clientId };
     const response = await sendRequest('PUT', `/${type}/${fields.id ?? randomUUID()}`, body);
-    return response.json();
+    return (await response.json()) as RecordsByType[Type];
   }
 
   async function uploadPhoto(itemId: string, photoId: string, jpeg: Buffer): Promise<void> {

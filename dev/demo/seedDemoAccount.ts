@@ -54,7 +54,7 @@ async function seedLease(
 
   if (demoLease.isDraft) return;
   const response = await api.sendRequest('POST', `/leases/${leaseId}/finalise`);
-  const { lease }: FinaliseResponse = await response.json();
+  const { lease } = (await response.json()) as FinaliseResponse;
   if (demoLease.terminationDayOffset !== undefined) {
     const terminationDate = getRelativeDate(demoLease.terminationDayOffset);
     await api.saveRecord('leases', { ...lease, terminationDate });

@@ -8,7 +8,7 @@ const STARTUP_TIMEOUT_MS = 180_000;
 export interface ChildServer {
   /** Resolves with the exit code, or with null after a signal. */
   exited: Promise<number | null>;
-  close(): Promise<void>;
+  close: () => Promise<void>;
 }
 
 async function isResponding(url: string, signal: AbortSignal): Promise<boolean> {

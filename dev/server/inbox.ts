@@ -16,7 +16,7 @@ interface ReceivedMail {
 export interface InboxOptions {
   inboxPort: number;
   smtpPort: number;
-  onSignInCode?(email: string, code: string): void;
+  onSignInCode?: (email: string, code: string) => void;
 }
 
 /** Starts an SMTP server and a web page that shows its mails, both on the loopback interface. */

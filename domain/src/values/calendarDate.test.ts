@@ -2,10 +2,12 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import {
   addCalendarDays,
+  addCalendarMonths,
   calendarDateSchema,
   countDaysBetween,
   formatDateRange,
   formatLongDate,
+  formatMonth,
   getLocalDate,
   getTermEndDate,
   getUtcDate,
@@ -48,6 +50,14 @@ describe.each(['America/Los_Angeles', 'Pacific/Auckland'])('in time zone %s', (t
 
   it('formatLongDate keeps the day', () => {
     expect(formatLongDate('2027-03-01')).toBe('1 March 2027');
+  });
+
+  it('formatMonth keeps the month', () => {
+    expect(formatMonth('2027-03-01')).toBe('March 2027');
+  });
+
+  it('addCalendarMonths clamps to the last day of a shorter month', () => {
+    expect(addCalendarMonths('2027-03-31', -1)).toBe('2027-02-28');
   });
 
   it('formatDateRange keeps both days', () => {

@@ -88,7 +88,7 @@ export function createPublicPhotoRouter(dependencies: Dependencies): Router {
 
   router.use(['/p', '/r'], createHeaderMiddleware(publicUrl));
   // PostgreSQL rejects a query parameter that contains NUL.
-  router.param('token', (_request, _response, next, token) =>
+  router.param('token', (_request, _response, next, token: string) =>
     next(TOKEN_PATTERN.test(token) ? undefined : 'route')
   );
   router.get('/p/:token', createImageHandler(dependencies, 'full'));

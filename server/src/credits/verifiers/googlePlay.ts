@@ -66,7 +66,7 @@ export function createGooglePlayClient(
   { packageName, serviceAccount }: NonNullable<Config['googlePlay']>,
   baseUrl: string
 ): FetchPurchase {
-  const { getAccessToken, discardAccessToken } = createAccessTokenCache(serviceAccount);
+  const tokenCache = createAccessTokenCache(serviceAccount);
   const purchasesUrl = `${baseUrl}/androidpublisher/v3/applications/${packageName}/purchases`;
 
   return async (purchaseToken, signal) => {
@@ -74,10 +74,10 @@ export function createGooglePlayClient(
       throw new ApiError('receipt_invalid', 'purchaseToken is not a Google Play purchase token');
     }
     const response = await sendStoreRequest(`${purchasesUrl}/productsv2/tokens/${purchaseToken}`, {
-      headers: { Authorization: `Bearer ${await getAccessToken(signal)}` },
+      headers: { Authorization: `Bearer ${await tokenCache.getAccessToken(signal)}` },
       signal,
     });
-    if (response.status === 401) discardAccessToken();
+    if (response.status === 401) tokenCache.discardAccessToken();
     return parsePurchase(response, purchaseToken);
   };
 }
