@@ -1,0 +1,101 @@
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  FadeIn,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRuntime } from '../../contexts/runtimeContexts';
+import { Text } from '../common/Text';
+
+const DISMISS_DRAG_DISTANCE = 80;
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: { flexShrink: 1 },
+});
+
+interface SheetProps {
+  title: string;
+  /** Called without arguments for the backdrop, a downward drag and Android's back button. */
+  onClose: () => void;
+  footer?: ReactNode;
+  /** False for content that scrolls by itself. */
+  isScrollable?: boolean;
+}
+
+/** The frame of a bottom sheet. Show it with `useOpenSheet`. */
+export function Sheet(props: PropsWithChildren<SheetProps>) {
+  const { title, onClose, footer, isScrollable = true, children } = props;
+  const { deviceEvents } = useRuntime().services;
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => deviceEvents.addBackButtonListener(() => onClose()), [deviceEvents, onClose]);
+
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > DISMISS_DRAG_DISTANCE) onClose();
+      else dragOffset.set(withTiming(0));
+    });
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      onAccessibilityEscape={() => onClose()}
+      style={StyleSheet.absoluteFill}>
+      <Animated.View entering={FadeIn} exiting={FadeOut} style={StyleSheet.absoluteFill}>
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={() => onClose()}
+          className="flex-1 bg-backdrop"
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + 16 }]}>
+        <Animated.View entering={SlideInDown} exiting={SlideOutDown} style={styles.panel}>
+          <Animated.View style={[styles.panel, dragStyle]}>
+            <View
+              className="shrink rounded-t-sheet bg-surface"
+              style={{ paddingBottom: insets.bottom + 12 }}>
+              <GestureDetector gesture={dragGesture}>
+                <View collapsable={false} className="gap-3 px-5 py-3">
+                  <View className="h-1 w-11 self-center rounded-full bg-border" />
+                  <Text variant="heading" role="heading" aria-live="polite">
+                    {title}
+                  </Text>
+                </View>
+              </GestureDetector>
+              {isScrollable ? (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  alwaysBounceVertical={false}
+                  contentContainerClassName="gap-3 px-5">
+                  {children}
+                </ScrollView>
+              ) : (
+                children
+              )}
+              {!!footer && <View className="gap-2 px-5 pt-4">{footer}</View>}
+            </View>
+          </Animated.View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
