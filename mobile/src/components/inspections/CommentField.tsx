@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { useSession } from '../../contexts/runtimeContexts';
+import { getErrorMessage } from '../../services/errorMessages';
+import type { ItemReference } from '../../services/inspections/inspectionService';
+import { TextField } from '../forms/TextField';
+
+interface CommentFieldProps {
+  itemReference: ItemReference;
+  savedComment: string;
+}
+
+/** Saves on every keystroke. */
+export function CommentField({ itemReference, savedComment }: CommentFieldProps) {
+  const { inspections } = useSession();
+  // The saved comment is trimmed and lags behind the keyboard, so it is not shown while typing.
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const [saveError, setSaveError] = useState<string>();
+
+  async function saveComment(comment: string): Promise<void> {
+    setTypedText(comment);
+    try {
+      await inspections.updateItem(itemReference, () => ({ comment }));
+      setSaveError(undefined);
+    } catch (error) {
+      const { title, detail = '' } = getErrorMessage(error);
+      setSaveError(`${title}. ${detail}`);
+    }
+  }
+
+  return (
+    <TextField
+      label="Comment"
+      placeholder="Marks, wear, anything missing"
+      multiline
+      value={typedText ?? savedComment}
+      error={saveError}
+      onChangeText={(text) => void saveComment(text)}
+      onBlur={() => !saveError && setTypedText(null)}
+    />
+  );
+}
