@@ -1,0 +1,1 @@
+module.exports = require('@doorsill/mobile/babel.config');
