@@ -1,6 +1,4 @@
-import { userInfo } from 'node:os';
-
-import { runAdminQuery } from '@doorsill/server/src/testing/testDatabase';
+import { getDatabaseUrl, runAdminQuery } from '@doorsill/server/src/testing/testDatabase';
 
 const DATABASE_NAME = 'doorsill_dev';
 
@@ -15,8 +13,5 @@ export async function ensureDevDatabase(): Promise<string> {
   if (rowCount === 0) {
     await runAdminQuery(`create database ${DATABASE_NAME} template template0 encoding 'UTF8'`);
   }
-  const defaultUrl = `postgres://${encodeURIComponent(userInfo().username)}@localhost`;
-  const url = new URL(process.env.DATABASE_URL || defaultUrl);
-  url.pathname = DATABASE_NAME;
-  return url.href;
+  return getDatabaseUrl(DATABASE_NAME);
 }

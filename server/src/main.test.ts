@@ -2,6 +2,7 @@ import { createServer } from 'node:net';
 
 import { createFakeReceipt } from '@doorsill/dev/fakes/fakeReceipt';
 import { addCalendarDays, getUtcDate } from '@doorsill/domain';
+import { sql } from 'drizzle-orm';
 import supertest from 'supertest';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
 
@@ -40,6 +41,23 @@ it('credits no fake receipt', async () => {
   await user.api.post('/credits/purchase').send({ receipt }).expect(503);
 
   expect(await getBalance(user)).toBe(1);
+});
+
+it('keeps serving when PostgreSQL drops the connection that completes a job', async () => {
+  const faultyServer = await startTestServer();
+  onTestFinished(faultyServer.close);
+  await faultyServer.database.execute(sql`
+    create function drop_connection() returns trigger language plpgsql
+      as 'begin perform pg_terminate_backend(pg_backend_pid()); end';
+    create trigger fault before delete on graphile_worker._private_jobs
+      for each row execute function drop_connection();
+    select graphile_worker.add_job('delete_expired_rows');
+  `);
+
+  const { waitForLogEntry, waitForUrl } = spawnEntry('main.ts', faultyServer.config);
+  await waitForLogEntry('Background query failed');
+
+  expect((await supertest(await waitForUrl()).get('/health')).status).toBe(200);
 });
 
 it('exits with status 0 on SIGTERM', async () => {

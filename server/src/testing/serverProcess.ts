@@ -8,6 +8,11 @@ import { onTestFinished } from 'vitest';
 
 import type { Config } from '../config';
 
+interface LogEntry {
+  msg: string;
+  port?: number;
+}
+
 /** Runs a production entry in a child process, which is killed when the current test ends. */
 export function spawnEntry(entryPath: 'main.ts' | 'reminders/main.ts', config: Config) {
   const entryFile = fileURLToPath(new URL(`../${entryPath}`, import.meta.url));
@@ -26,21 +31,25 @@ export function spawnEntry(entryPath: 'main.ts' | 'reminders/main.ts', config: C
     exitCode: child.exitCode,
     stderr,
   }));
-  const port = new Promise<number>((resolve) => {
-    createInterface(child.stdout).on('line', (line) => {
-      const entry = JSON.parse(line);
-      if (entry.msg === 'Server started') resolve(entry.port);
-    });
-  });
+  const logEntries: LogEntry[] = [];
+  const logReader = createInterface(child.stdout);
+  logReader.on('line', (line) => logEntries.push(JSON.parse(line) as LogEntry));
   onTestFinished(async () => {
     child.kill('SIGKILL');
     await exit;
   });
 
-  async function waitForUrl(): Promise<string> {
-    const result = await Promise.race([port, exit]);
-    if (typeof result !== 'number') throw new Error(`${entryPath} exited: ${result.stderr}`);
-    return `http://127.0.0.1:${result}`;
+  async function waitForLogEntry(message: string): Promise<LogEntry> {
+    const entry = logEntries.find(({ msg }) => msg === message);
+    if (entry) return entry;
+    const event = await Promise.race([once(logReader, 'line'), exit]);
+    if ('stderr' in event) throw new Error(`${entryPath} exited: ${event.stderr}`);
+    return waitForLogEntry(message);
   }
-  return { child, exit, waitForUrl };
+
+  async function waitForUrl(): Promise<string> {
+    const { port } = await waitForLogEntry('Server started');
+    return `http://127.0.0.1:${port}`;
+  }
+  return { child, exit, waitForLogEntry, waitForUrl };
 }

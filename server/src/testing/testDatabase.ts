@@ -18,6 +18,12 @@ function getAdminUrl(): string {
   return process.env.DATABASE_URL || `postgres://${username}@localhost/postgres`;
 }
 
+export function getDatabaseUrl(name: string): string {
+  const url = new URL(getAdminUrl());
+  url.pathname = name;
+  return url.href;
+}
+
 /** Runs `statement` on a connection to the PostgreSQL server that is outside any test database. */
 export async function runAdminQuery(statement: string, values: unknown[] = []) {
   const client = new pg.Client(getAdminUrl());
@@ -44,9 +50,7 @@ async function cloneDatabase(templateName: string): Promise<TestDatabase> {
   await runAdminQuery(
     `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`
   );
-  const url = new URL(getAdminUrl());
-  url.pathname = name;
-  return { name, url: url.href, drop: () => dropDatabase(name) };
+  return { name, url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
 }
 
 export function createEmptyDatabase(): Promise<TestDatabase> {

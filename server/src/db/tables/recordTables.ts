@@ -133,7 +133,10 @@ export const inspections = pgTable(
     primaryKey({ columns: [table.ownerId, table.id] }),
     index().on(table.ownerId, table.version),
     // A photo upload finds its inspection with `items @> [{ id: itemId }]`.
-    index('inspections_items_index').using('gin', table.items.op('jsonb_path_ops')),
+    // Without fastupdate, that lookup scans no pending list.
+    index('inspections_items_index')
+      .using('gin', table.items.op('jsonb_path_ops'))
+      .with({ fastupdate: 'off' }),
     unique('inspections_lease_type_unique').on(table.leaseId, table.ownerId, table.type),
     foreignKey({
       name: 'inspections_lease_fk',
