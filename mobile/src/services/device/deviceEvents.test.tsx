@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 
 import { createDeviceEvents } from './deviceEvents';
 
@@ -18,6 +18,10 @@ beforeEach(() => {
     emitter.on('appState', handler);
     return { remove: () => emitter.off('appState', handler) };
   });
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((eventName, handler) => {
+    emitter.on(eventName, handler);
+    return { remove: () => emitter.off(eventName, handler) };
+  });
   deviceEvents = createDeviceEvents('https://api.example.com');
   listener = jest.fn();
 });
@@ -28,7 +32,7 @@ it('points the reachability probe at the API', () => {
   );
 });
 
-it.each(['addConnectivityListener', 'addForegroundListener'])(
+it.each(['addConnectivityListener', 'addForegroundListener', 'addBackButtonListener'])(
   'removes every subscription of %s',
   (methodName) => {
     const removeListener = deviceEvents[methodName](listener);
@@ -78,5 +82,17 @@ describe('addForegroundListener', () => {
     ['inactive', 'background', 'active'].forEach((state) => emitter.emit('appState', state));
 
     expect(listener).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('addBackButtonListener', () => {
+  it('calls the listener instead of the default action', () => {
+    deviceEvents.addBackButtonListener(listener);
+    const [handleBackPress] = emitter.listeners('hardwareBackPress');
+
+    const isHandled = handleBackPress();
+
+    expect(listener).toHaveBeenCalledTimes(1);
+    expect(isHandled).toBe(true);
   });
 });

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 
 import type { DeviceEvents } from './types';
 
@@ -27,11 +27,20 @@ function addConnectivityListener(listener: (isConnected: boolean) => void): () =
   };
 }
 
+function addBackButtonListener(listener: () => void): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    listener();
+    // True stops the event before it reaches the navigator's earlier subscription.
+    return true;
+  });
+  return () => subscription.remove();
+}
+
 export function createDeviceEvents(apiUrl: string): DeviceEvents {
   // By default NetInfo's reachability probe calls a third party.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: (response) => Promise.resolve(response.ok),
   });
-  return { addConnectivityListener, addForegroundListener };
+  return { addConnectivityListener, addForegroundListener, addBackButtonListener };
 }

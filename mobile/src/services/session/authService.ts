@@ -7,18 +7,16 @@ import { deleteUser } from '../api/accountApi';
 import { deleteSession, postCode, postCodeRequest } from '../api/authApi';
 import { createHttpClient } from '../api/httpClient';
 import type { Services } from '../services';
+import { createCredentialStorage } from '../storage/credentialStorage';
 import { openInstallation } from '../storage/installation';
-import { createJsonStorage } from '../storage/jsonStorage';
+import { createAppStorage } from '../storage/jsonStorage';
 import { removeAccountData } from './accountData';
 import { openSession, type Session } from './session';
 
-const TOKEN_KEY = 'token';
-const USER_KEY = 'user';
-
 /** Restores the stored session, if there is one, and manages sign-in and sign-out. */
 export async function openAuthService(services: Services, connectivityStore: ConnectivityStore) {
-  const storage = createJsonStorage(services.storage, 'app/');
-  const { clientId } = await openInstallation(storage, services.random);
+  const credentialStorage = createCredentialStorage(services.storage);
+  const { clientId } = await openInstallation(createAppStorage(services.storage), services.random);
   const publicHttp = createHttpClient(services.apiUrl, connectivityStore);
   const authStore = createAuthStore();
 
@@ -26,7 +24,7 @@ export async function openAuthService(services: Services, connectivityStore: Con
     if (authStore.getState().session !== session) return;
     authStore.setState({ session: null, expiredUser: session.userStore.getState() });
     // If the token stays in storage, the next launch receives the same 401.
-    await Promise.allSettled([session.closeSession(), storage.writeValue(TOKEN_KEY, null)]);
+    await Promise.allSettled([session.closeSession(), credentialStorage.removeToken()]);
   }
 
   async function startSession(credentials: SignInResponse): Promise<void> {
@@ -40,7 +38,7 @@ export async function openAuthService(services: Services, connectivityStore: Con
     session.userStore.subscribe((user, previousUser) => {
       if (session.signal.aborted || isEqual(user, previousUser)) return;
       // The stored balance is a cache for offline launches; every sync refreshes it.
-      storage.writeValue(USER_KEY, user).catch(() => undefined);
+      credentialStorage.writeUser(user).catch(() => undefined);
     });
     authStore.setState({ session, expiredUser: null });
     // A failed recovery leaves the capture stored for the next launch.
@@ -59,17 +57,14 @@ export async function openAuthService(services: Services, connectivityStore: Con
     if (expiredUser?.email === user.email && expiredUser.id !== user.id) {
       await removeAccountData(services, expiredUser.id);
     }
-    // The token is written last, so it is never stored beside another account's user.
-    await storage.writeValue(USER_KEY, user);
-    await storage.writeValue(TOKEN_KEY, token);
+    await credentialStorage.writeCredentials({ token, user });
     await startSession({ token, user });
   }
 
   async function removeSession(session: Session): Promise<void> {
     await session.closeSession();
     try {
-      await storage.writeValue(TOKEN_KEY, null);
-      await storage.writeValue(USER_KEY, null);
+      await credentialStorage.removeCredentials();
       await removeAccountData(services, session.userStore.getState().id);
     } finally {
       authStore.setState({ session: null, expiredUser: null });
@@ -89,8 +84,8 @@ export async function openAuthService(services: Services, connectivityStore: Con
     });
   }
 
-  const token = await storage.readValue<string>(TOKEN_KEY);
-  const user = await storage.readValue<User>(USER_KEY);
+  const token = await credentialStorage.readToken();
+  const user = await credentialStorage.readUser();
   if (token && user) await startSession({ token, user });
   else authStore.setState({ expiredUser: user });
 

@@ -50,6 +50,10 @@ export function createJsonStorage(storage: KeyValueStorage, prefix: string) {
 
 export type JsonStorage = ReturnType<typeof createJsonStorage>;
 
+export function createAppStorage(storage: KeyValueStorage): JsonStorage {
+  return createJsonStorage(storage, 'app/');
+}
+
 export function createAccountStorage(storage: KeyValueStorage, userId: string): JsonStorage {
   return createJsonStorage(storage, `accounts/${userId}/`);
 }
