@@ -56,8 +56,9 @@ export default defineConfig(
     name: 'expo',
     files: ['{mobile,dev,tests}/**/*.{js,cjs,mjs,ts,mts,tsx}'],
     extends: [expoConfig],
-    // These rules parse every imported package, to report what tsc already reports.
     rules: {
+      'react/no-unescaped-entities': ['error', { forbid: ['>', '}'] }],
+      // These rules parse every imported package, which is slow, and tsc checks the same imports.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',

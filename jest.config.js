@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Without it Expo replaces fetch with a native module, and axios cannot reach the test server.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -14,7 +16,7 @@ function createProject(platform) {
       '\\.[jt]sx?$': [
         'babel-jest',
         {
-          configFile: './mobile/babel.config.js',
+          configFile: './tests/support/babel.config.js',
           caller: { name: 'metro', bundler: 'jest', platform },
         },
       ],
@@ -26,11 +28,16 @@ function createProject(platform) {
     ],
     moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/emptyModule.js' },
     setupFiles: ['<rootDir>/tests/support/nativeMocks.js'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/failOnConsole.js'],
   };
 }
 
 // Jest runs *.test.tsx, the tests that need React Native. Vitest runs *.test.ts in Node.
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  globalSetup: '<rootDir>/tests/support/globalSetup.js',
+  globalTeardown: '<rootDir>/tests/support/globalTeardown.js',
+  // Jest's default leaves one of two cores idle.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
 };
