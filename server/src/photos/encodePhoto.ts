@@ -5,7 +5,7 @@ import { ApiError } from '../http/apiError';
 import type { PhotoImages } from './photoFiles';
 
 const MAX_PIXEL_COUNT = 120_000_000;
-const FULL_JPEG_QUALITY = 85;
+export const FULL_JPEG_QUALITY = 85;
 const SIGNATURE_BYTE_COUNT = 12;
 // The leading bytes of JPEG, PNG and WebP, in hexadecimal.
 const SUPPORTED_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
