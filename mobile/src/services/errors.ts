@@ -1,6 +1,6 @@
 import type { ErrorBody, ErrorCode } from '@doorsill/domain';
 
-/** The request received no response. */
+/** The request received no response from the API. */
 export class NetworkError extends Error {
   readonly isTimeout: boolean;
 

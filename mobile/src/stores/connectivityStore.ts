@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 interface ConnectivityState {
   /** What the operating system reports. */
   isConnected: boolean;
-  /** Whether the latest request received no response. */
+  /** Whether the latest request received no response from the API. */
   hasNetworkError: boolean;
 }
 

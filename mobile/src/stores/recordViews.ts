@@ -25,9 +25,13 @@ const DRAFT_SERVER_FIELDS: LeaseServerFields = {
   reminderSentAt: null,
 };
 
+/** True if another phone finalised the lease first, so that `local` can never take effect. */
+export function changesLockedFields(local: LeaseFields, server: Lease | null): boolean {
+  return !!server?.finalisedAt && listLockedFieldChanges(server, local).length > 0;
+}
+
 function combineLeaseCopies(local: LeaseFields & RecordMetadata, server: Lease | null): Lease {
-  // Another phone finalised the lease, so the locked fields of the local copy never take effect.
-  if (server?.finalisedAt && listLockedFieldChanges(server, local).length > 0) return server;
+  if (server && changesLockedFields(local, server)) return server;
   return { ...DRAFT_SERVER_FIELDS, ...server, ...local };
 }
 

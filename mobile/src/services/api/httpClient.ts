@@ -1,4 +1,11 @@
-import { AxiosError, type AxiosInstance, create, isAxiosError, isCancel } from 'axios';
+import {
+  AxiosError,
+  type AxiosInstance,
+  type AxiosResponse,
+  create,
+  isAxiosError,
+  isCancel,
+} from 'axios';
 
 import type { ConnectivityStore } from '../../stores/connectivityStore';
 import { ApiError, getErrorCode, NetworkError } from '../errors';
@@ -16,6 +23,11 @@ interface Authentication {
 
 export function getAuthorizationHeaders(token: string): Record<string, string> {
   return { Authorization: `Bearer ${token}` };
+}
+
+/** A captive portal answers any request with status 200 and its own page. */
+function isApiResponse({ status, data }: AxiosResponse<unknown>): boolean {
+  return status === 204 || (typeof data === 'object' && data !== null);
 }
 
 /** Creates a client that rejects with `NetworkError` or `ApiError`. */
@@ -39,7 +51,9 @@ export function createHttpClient(
 
   client.interceptors.response.use(
     (response) => {
-      connectivityStore.setState({ hasNetworkError: false });
+      const hasNetworkError = !isApiResponse(response);
+      connectivityStore.setState({ hasNetworkError });
+      if (hasNetworkError) throw new NetworkError(`The ${response.status} response is not JSON`);
       return response;
     },
     (error: unknown) => {

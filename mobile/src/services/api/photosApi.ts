@@ -1,12 +1,22 @@
 import type { PhotoLinks } from '@doorsill/domain';
+import { z } from 'zod';
 
-import { ApiError } from '../errors';
+import { ApiError, getErrorCode } from '../errors';
 import type { SessionContext } from '../session/sessionContext';
 import { getAuthorizationHeaders } from './httpClient';
 
-/** Uploads through the native file API, which streams the file from disk. */
+const photoLinksSchema = z.object({
+  remoteId: z.string(),
+  thumbUrl: z.string(),
+  fullUrl: z.string(),
+});
+
+/**
+ * Uploads through the native file API, which streams the file from disk. Resolves only if the
+ * response has the photo's links, because the caller then deletes the phone's copy.
+ */
 export async function postPhoto(
-  { photoFiles, services, token }: SessionContext,
+  { photoFiles, services, token, onUnauthorized }: SessionContext,
   itemId: string,
   photoId: string
 ): Promise<PhotoLinks> {
@@ -16,6 +26,8 @@ export async function postPhoto(
     fields: { itemId, photoId },
   });
   const body: unknown = JSON.parse(response.body);
-  if (response.status >= 300) throw new ApiError(response.status, body);
-  return body as PhotoLinks;
+  if (response.status < 300) return photoLinksSchema.parse(body);
+  const error = new ApiError(response.status, body);
+  if (getErrorCode(error) === 'unauthorized') onUnauthorized();
+  throw error;
 }

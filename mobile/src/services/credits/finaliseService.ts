@@ -64,14 +64,15 @@ export function createFinaliseService(context: SessionContext, sync: SyncService
     try {
       await sync.runExclusively(async () => {
         const response = await postFinalise(http, lease.id, expectedVersions);
-        await recordStore.updateEntry('leases', lease.id, () => ({ server: response.lease }));
         userStore.setState({ credits: response.credits });
+        await recordStore.updateEntry('leases', lease.id, () => ({ server: response.lease }));
       });
       return { status: 'finalised' };
     } catch (error) {
       const code = getErrorCode(error);
-      if (code === 'version_conflict' || code === 'not_found')
+      if (code === 'version_conflict' || code === 'record_deleted' || code === 'not_found') {
         return await prepareFinalise(lease.id);
+      }
       if (code !== 'no_credits') throw error;
       userStore.setState({ credits: 0 });
       return { status: 'noCredits' };

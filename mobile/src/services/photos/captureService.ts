@@ -13,6 +13,12 @@ interface Capture extends ItemReference {
   source: PhotoSource;
 }
 
+/** Stored from the opening of a picker until its photos are attached. */
+interface PendingCapture extends Capture {
+  /** The camera's result. Unlike a gallery photo, it cannot be picked again. */
+  photos?: PickedPhoto[];
+}
+
 interface CaptureResult {
   /** The number of picked photos beyond the item's limit. */
   excessCount: number;
@@ -21,7 +27,7 @@ interface CaptureResult {
 }
 
 export function createCaptureService(context: SessionContext, inspections: InspectionService) {
-  const { accountStorage, recordStore, photoStore, photoFiles, services } = context;
+  const { accountStorage, recordStore, photoStore, photoFiles, services, signal } = context;
   const { photoPicker, random } = services;
 
   function getRemainingCapacity({ inspectionId, itemId }: ItemReference): number {
@@ -47,33 +53,50 @@ export function createCaptureService(context: SessionContext, inspections: Inspe
   }
 
   /** Attaches one photo at a time, because a decoded photo needs tens of megabytes. */
-  async function finishCapture(item: ItemReference, photos: PickedPhoto[]): Promise<CaptureResult> {
+  async function attachPhotos(item: ItemReference, photos: PickedPhoto[]): Promise<CaptureResult> {
     // Some Android pickers ignore selectionLimit.
     const acceptedPhotos = photos.slice(0, getRemainingCapacity(item));
     let failedCount = 0;
     for (const photo of acceptedPhotos) {
       await attachPhoto(item, photo).catch(() => (failedCount += 1));
     }
-    await accountStorage.writeValue(PENDING_CAPTURE_KEY, null);
     return { excessCount: photos.length - acceptedPhotos.length, failedCount };
+  }
+
+  function storePendingCapture(capture: PendingCapture | null): Promise<void> {
+    return accountStorage.writeValue(PENDING_CAPTURE_KEY, capture);
+  }
+
+  async function takePhoto(capture: Capture): Promise<PickedPhoto[]> {
+    const photos = await photoPicker.takePhoto();
+    // A failed write prevents only the recovery, so the import is still attempted.
+    await storePendingCapture({ ...capture, photos }).catch(() => undefined);
+    return photos;
   }
 
   async function capturePhotos(capture: Capture): Promise<CaptureResult> {
     const capacity = getRemainingCapacity(capture);
     if (capacity === 0) throw new Error(`itemId ${capture.itemId} has no capacity for a photo`);
     // Android may destroy the activity while the picker is open.
-    await accountStorage.writeValue(PENDING_CAPTURE_KEY, capture);
+    await storePendingCapture(capture);
     const photos =
       capture.source === 'camera'
-        ? await photoPicker.takePhoto()
+        ? await takePhoto(capture)
         : await photoPicker.pickFromGallery(capacity);
-    return finishCapture(capture, photos);
+    const result = await attachPhotos(capture, photos);
+    // A closed session attaches nothing, so the next session recovers the capture.
+    if (!signal.aborted) await storePendingCapture(null);
+    return result;
   }
 
-  /** Attaches the result of a capture that was interrupted by the end of the previous launch. */
+  /** Attaches the result of a capture that was interrupted by the end of the previous session. */
   async function recoverCapture(): Promise<void> {
-    const capture = await accountStorage.readValue<Capture>(PENDING_CAPTURE_KEY);
-    if (capture) await finishCapture(capture, await photoPicker.getPendingPhotos(capture.source));
+    const capture = await accountStorage.readValue<PendingCapture>(PENDING_CAPTURE_KEY);
+    if (!capture) return;
+    const photos = capture.photos ?? (await photoPicker.getPendingPhotos(capture.source));
+    // Removed first, so that an import that exhausts memory does not crash every launch.
+    await storePendingCapture(null);
+    await attachPhotos(capture, photos);
   }
 
   return { capturePhotos, recoverCapture };

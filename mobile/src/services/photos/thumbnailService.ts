@@ -6,6 +6,8 @@ import { createView } from '../../stores/recordViews';
 import type { SessionContext } from '../session/sessionContext';
 
 const CONCURRENT_DOWNLOAD_COUNT = 4;
+// The bytes FF D8 FF, with which every JPEG file starts.
+const JPEG_BASE64_PREFIX = '/9j/';
 
 /** Downloads the thumbnails of photos from other phones, so that they show and print offline. */
 export function createThumbnailService(context: SessionContext) {
@@ -21,7 +23,11 @@ export function createThumbnailService(context: SessionContext) {
     if (!links || signal.aborted || selectIsOffline(connectivityStore.getState())) return false;
     try {
       await photoFiles.downloadThumbnail(photoId, links.thumbUrl);
-      return true;
+      // A captive portal answers with status 200 and its own page.
+      const base64 = await photoFiles.readThumbnailBase64(photoId);
+      if (base64?.startsWith(JPEG_BASE64_PREFIX)) return true;
+      await photoFiles.deleteFile(photoId, 'thumbnail');
+      return false;
     } catch {
       return false;
     }
@@ -46,5 +52,10 @@ export function createThumbnailService(context: SessionContext) {
     });
   }
 
-  return { downloadThumbnails, startDownloads };
+  /** After the session has closed, no file is written once the promise resolves. */
+  function waitForDownloads(): Promise<void> {
+    return runBatchInSequence(() => undefined);
+  }
+
+  return { downloadThumbnails, startDownloads, waitForDownloads };
 }

@@ -1,4 +1,4 @@
-import { listPhotoIds } from '@doorsill/domain';
+import { listPhotoIds, type PhotoLinks } from '@doorsill/domain';
 import pLimit from 'p-limit';
 
 import { createView } from '../../stores/recordViews';
@@ -41,17 +41,30 @@ export function createUploadQueue(context: SessionContext) {
     return isListed && connectivityStore.getState().isConnected && !signal.aborted;
   }
 
-  async function uploadPhoto({ itemId, photoId }: Upload): Promise<void> {
+  function isListedOnServer({ inspectionId, photoId }: Upload): boolean {
+    const server = recordStore.getState().inspections[inspectionId]?.server;
+    return !!server && listPhotoIds(server).includes(photoId);
+  }
+
+  /** Deletes the file first, which frees a full storage. A pull also delivers `links`. */
+  async function storeUpload(photoId: string, links: PhotoLinks): Promise<void> {
+    await photoFiles.deleteFile(photoId, 'full');
+    photoStore.removeId('fullSizeIds', photoId);
+    await recordStore.commitChanges(() => [{ collection: 'photos', id: photoId, value: links }]);
+  }
+
+  async function uploadPhoto(upload: Upload): Promise<void> {
+    const { itemId, photoId } = upload;
     photoStore.removeId('failedIds', photoId);
     try {
       const links = await postPhoto(context, itemId, photoId);
-      await recordStore.commitChanges(() => [{ collection: 'photos', id: photoId, value: links }]);
-      await photoFiles.deleteFile(photoId, 'full');
-      photoStore.removeId('fullSizeIds', photoId);
+      // The server deletes a photo that it stops listing, which can happen during the request.
+      if (signal.aborted || !isListedOnServer(upload)) return;
+      await storeUpload(photoId, links);
       retryTimer.resetBackoff();
     } catch (error) {
       photoStore.addIds('failedIds', [photoId]);
-      if (getPermanentError(error)) rejectedIds.add(photoId);
+      if (getPermanentError(error) && isListedOnServer(upload)) rejectedIds.add(photoId);
     }
   }
 
@@ -61,13 +74,18 @@ export function createUploadQueue(context: SessionContext) {
       if (canStart(upload)) await uploadPhoto(upload);
       startedIds.delete(upload.photoId);
     });
-    const { failedIds } = photoStore.getState();
-    if (uploads.some(({ photoId }) => failedIds.has(photoId))) retryTimer.scheduleRetry();
+    const { fullSizeIds } = photoStore.getState();
+    if (uploads.some(({ photoId }) => fullSizeIds.has(photoId))) retryTimer.scheduleRetry();
   }
 
   function startUploads(): void {
+    const uploads = listUploads();
+    // A photo that the user keeps after another phone removed it gets a new attempt.
+    for (const photoId of rejectedIds) {
+      if (!uploads.some((upload) => upload.photoId === photoId)) rejectedIds.delete(photoId);
+    }
     void runUploads(
-      listUploads().filter(({ photoId }) => !startedIds.has(photoId) && !rejectedIds.has(photoId))
+      uploads.filter(({ photoId }) => !startedIds.has(photoId) && !rejectedIds.has(photoId))
     );
   }
 

@@ -41,7 +41,7 @@ export async function openAuthService(services: Services, connectivityStore: Con
       credentialStorage.writeUser(user).catch(() => undefined);
     });
     authStore.setState({ session, expiredUser: null });
-    // A failed recovery leaves the capture stored for the next launch.
+    // If the picker's result cannot be read, the capture stays stored for the next launch.
     session.captures.recoverCapture().catch(() => undefined);
     session.resumeBackgroundWork();
   }
@@ -65,6 +65,7 @@ export async function openAuthService(services: Services, connectivityStore: Con
     await session.closeSession();
     try {
       await credentialStorage.removeCredentials();
+      await session.thumbnails.waitForDownloads();
       await removeAccountData(services, session.userStore.getState().id);
     } finally {
       authStore.setState({ session: null, expiredUser: null });

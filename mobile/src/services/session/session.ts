@@ -1,7 +1,7 @@
 import type { SignInResponse } from '@doorsill/domain';
 import { createStore } from 'zustand/vanilla';
 
-import type { ConnectivityStore } from '../../stores/connectivityStore';
+import { type ConnectivityStore, selectIsOffline } from '../../stores/connectivityStore';
 import { openPhotoStore } from '../../stores/photoStore';
 import { openRecordStore } from '../../stores/recordStore';
 import { patchUser } from '../api/accountApi';
@@ -36,6 +36,7 @@ async function openContext(options: SessionOptions, signal: AbortSignal): Promis
     clientId,
     token,
     signal,
+    onUnauthorized,
     http: createHttpClient(services.apiUrl, connectivityStore, { token, signal, onUnauthorized }),
     accountStorage,
     photoFiles,
@@ -48,14 +49,14 @@ async function openContext(options: SessionOptions, signal: AbortSignal): Promis
 
 /** Loads one account's data from the phone and creates its services. Makes no request. */
 export async function openSession(options: SessionOptions) {
-  const { services, user } = options;
+  const { services, connectivityStore, user } = options;
   const abortController = new AbortController();
   const context = await openContext(options, abortController.signal);
 
   const uploads = createUploadQueue(context);
   const thumbnails = createThumbnailService(context);
   const sync = createSyncService(context, () => {
-    uploads.startUploads();
+    if (!selectIsOffline(connectivityStore.getState())) uploads.startUploads();
     thumbnails.startDownloads();
     void deleteUnlistedFiles(context);
   });

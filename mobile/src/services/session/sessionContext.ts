@@ -16,6 +16,8 @@ export interface SessionContext {
   token: string;
   /** Aborts when the session closes. */
   signal: AbortSignal;
+  /** Closes the session after the server has rejected `token`. */
+  onUnauthorized: () => void;
   http: HttpClient;
   accountStorage: JsonStorage;
   photoFiles: PhotoFiles;

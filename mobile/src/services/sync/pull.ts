@@ -1,10 +1,18 @@
-import { RECORD_TYPES, type RecordType, type SyncPage, type Tombstone } from '@doorsill/domain';
+import {
+  type Inspection,
+  listPhotoIds,
+  RECORD_TYPES,
+  type RecordType,
+  type SyncPage,
+  type Tombstone,
+} from '@doorsill/domain';
 
 import {
   applyChanges,
   type Change,
   createEntryChange,
   getEntry,
+  hasType,
   isUnsynced,
   type RecordEntry,
   type RecordState,
@@ -16,6 +24,12 @@ import type { SessionContext } from '../session/sessionContext';
 import { createLocalCopy } from './localCopy';
 
 const CHILDREN_FIRST: readonly RecordType[] = [...RECORD_TYPES].reverse();
+
+/** What exists only on this phone. */
+interface UnsyncedWork {
+  entries: UnsyncedEntry[];
+  fullSizeIds: ReadonlySet<string>;
+}
 
 function listUpserts(state: RecordState, page: SyncPage): Change[] {
   return [
@@ -33,15 +47,39 @@ function listUpserts(state: RecordState, page: SyncPage): Change[] {
   ];
 }
 
-/** Drops the server copy. A record that unsynced work needs stays, as a rejected local copy. */
-function applyTombstone(entry: RecordEntry, unsyncedEntries: UnsyncedEntry[]): RecordEntry {
+/** An inspection is needed for its photos that await upload, and a move-in for its move-out. */
+function isInspectionNeeded(inspection: Inspection, work: UnsyncedWork): boolean {
+  if (listPhotoIds(inspection).some((photoId) => work.fullSizeIds.has(photoId))) return true;
+  const hasUnsyncedMoveOut = work.entries
+    .filter((entry) => hasType(entry, 'inspections'))
+    .some(
+      ({ local: { fields } }) => fields.leaseId === inspection.leaseId && fields.type === 'moveOut'
+    );
+  return inspection.type === 'moveIn' && hasUnsyncedMoveOut;
+}
+
+/** Returns a local copy of the server copy of `entry`, or null if `work` does not need one. */
+function copyNeededRecord(entry: RecordEntry, work: UnsyncedWork) {
   const { type, server } = entry;
-  const isNeeded = server !== null && unsyncedEntries.some((child) => isChildOf(child, entry));
-  const local = entry.local ?? (isNeeded ? createLocalCopy(type, server, server.version) : null);
+  if (!server) return null;
+  const isNeeded =
+    'leaseId' in server
+      ? isInspectionNeeded(server, work)
+      : work.entries.some((child) => isChildOf(child, entry));
+  return isNeeded ? createLocalCopy(type, server, server.version) : null;
+}
+
+/** Drops the server copy. A record that unsynced work needs stays, as a rejected local copy. */
+function applyTombstone(entry: RecordEntry, work: UnsyncedWork): RecordEntry {
+  const local = entry.local ?? copyNeededRecord(entry, work);
   return { ...entry, server: null, local: local && { ...local, rejection: 'record_deleted' } };
 }
 
-function listDeletions(state: RecordState, tombstones: Tombstone[]): Change[] {
+function listDeletions(
+  state: RecordState,
+  tombstones: Tombstone[],
+  fullSizeIds: ReadonlySet<string>
+): Change[] {
   const listDeletedIds = (type: Tombstone['recordType']) =>
     tombstones.filter(({ recordType }) => recordType === type).map(({ id }) => id);
   const changes = listDeletedIds('photos').map((id): Change => ({
@@ -49,28 +87,39 @@ function listDeletions(state: RecordState, tombstones: Tombstone[]): Change[] {
     id,
     value: null,
   }));
-  const unsyncedEntries = listUnsyncedEntries(state);
+  const work: UnsyncedWork = { entries: listUnsyncedEntries(state), fullSizeIds };
   for (const type of CHILDREN_FIRST) {
     for (const id of listDeletedIds(type)) {
-      const entry = applyTombstone(getEntry(state, type, id), unsyncedEntries);
+      const entry = applyTombstone(getEntry(state, type, id), work);
       // A lease that stays for its inspection needs its own parents in turn.
-      if (isUnsynced(entry)) unsyncedEntries.push(entry);
+      if (isUnsynced(entry)) work.entries.push(entry);
       changes.push(createEntryChange(entry));
     }
   }
   return changes;
 }
 
-function listPageChanges(state: RecordState, page: SyncPage): Change[] {
+function listPageChanges(
+  state: RecordState,
+  page: SyncPage,
+  fullSizeIds: ReadonlySet<string>
+): Change[] {
   const upserts = listUpserts(state, page);
-  return [...upserts, ...listDeletions(applyChanges(state, upserts), page.tombstones)];
+  return [...upserts, ...listDeletions(applyChanges(state, upserts), page.tombstones, fullSizeIds)];
 }
 
-export async function pullRecords({ http, recordStore }: SessionContext): Promise<void> {
+export async function pullRecords({
+  http,
+  recordStore,
+  photoStore,
+}: SessionContext): Promise<void> {
   let hasMore = true;
   while (hasMore) {
     const page = await getSyncPage(http, recordStore.getState().cursor);
-    await recordStore.commitChanges((state) => listPageChanges(state, page), page.cursor);
+    await recordStore.commitChanges(
+      (state) => listPageChanges(state, page, photoStore.getState().fullSizeIds),
+      page.cursor
+    );
     hasMore = page.hasMore;
   }
 }

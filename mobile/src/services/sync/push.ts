@@ -14,21 +14,29 @@ import {
   type UnsyncedEntry,
 } from '../../stores/recordState';
 import type { RecordStore } from '../../stores/recordStore';
-import { listParents, listQueuedEntries } from '../../stores/unsyncedRecords';
+import { isChildOf, listParents, listQueuedEntries } from '../../stores/unsyncedRecords';
 import { putRecord } from '../api/recordsApi';
-import { getPermanentError } from '../errors';
+import { ApiError, getPermanentError } from '../errors';
 import type { SessionContext } from '../session/sessionContext';
 
 type ServerRecord = RecordsByType[RecordType];
+
+interface PushFailure {
+  entry: UnsyncedEntry;
+  error: ApiError;
+}
 
 function isMoveOut(entry: UnsyncedEntry): entry is UnsyncedEntry<'inspections'> {
   return hasType(entry, 'inspections') && entry.local.fields.type === 'moveOut';
 }
 
-function isMoveInUnsynced(state: RecordState, leaseId: string): boolean {
-  return Object.values(state.inspections).some(
-    ({ local }) => local?.fields.leaseId === leaseId && local.fields.type === 'moveIn'
-  );
+/** The server accepts a move-out once it has a completed move-in, from any phone. */
+function isWaitingForMoveIn(state: RecordState, leaseId: string): boolean {
+  const moveIns = Object.values(state.inspections).filter(({ server, local }) => {
+    const fields = local?.fields ?? server;
+    return fields?.leaseId === leaseId && fields.type === 'moveIn';
+  });
+  return moveIns.some(isUnsynced) && !moveIns.some(({ server }) => server?.status === 'completed');
 }
 
 function isWaitingForParent(state: RecordState, entry: UnsyncedEntry): boolean {
@@ -36,7 +44,7 @@ function isWaitingForParent(state: RecordState, entry: UnsyncedEntry): boolean {
     .map(({ type, id }) => getEntry(state, type, id))
     .some(({ server, local }) => server === null && local !== null);
   if (hasLocalOnlyParent) return true;
-  return isMoveOut(entry) && isMoveInUnsynced(state, entry.local.fields.leaseId);
+  return isMoveOut(entry) && isWaitingForMoveIn(state, entry.local.fields.leaseId);
 }
 
 async function sendLocalCopy(
@@ -80,14 +88,10 @@ function storeRejection(recordStore: RecordStore, sent: UnsyncedEntry, error: Er
   }));
 }
 
-async function pushEntry(context: SessionContext, type: RecordType, id: string): Promise<void> {
+async function pushEntry(context: SessionContext, entry: UnsyncedEntry): Promise<void> {
   const { recordStore } = context;
-  if (!getEntry(recordStore.getState(), type, id).wasSent) {
-    await recordStore.updateEntry(type, id, () => ({ wasSent: true }));
-  }
-  // The user may have edited or deleted the record since the push started.
-  const entry = getEntry(recordStore.getState(), type, id);
-  if (!isUnsynced(entry)) return;
+  if (!entry.wasSent)
+    await recordStore.updateEntry(entry.type, entry.id, () => ({ wasSent: true }));
   try {
     const record = await sendLocalCopy(context, entry, entry.local.baseVersion);
     await storeAcceptance(recordStore, entry, record);
@@ -98,15 +102,34 @@ async function pushEntry(context: SessionContext, type: RecordType, id: string):
   }
 }
 
-/** Sends the queued records, parents first. A transient error rejects and leaves the rest queued. */
-export async function pushQueuedRecords(context: SessionContext): Promise<void> {
+/** Returns whether one record's content can cause `error`, as with a 500 or a proxy's 413 page. */
+function isRecordSpecific(error: unknown): error is ApiError {
+  if (!(error instanceof ApiError)) return false;
+  return error.status !== 401 && error.status !== 429 && error.status <= 500;
+}
+
+/**
+ * Sends the queued records, parents first. A record-specific failure is returned, and delays only
+ * that record and its children. Any other transient error rejects and leaves the rest queued.
+ */
+export async function pushQueuedRecords(context: SessionContext): Promise<PushFailure[]> {
   const { recordStore } = context;
-  const entries = listQueuedEntries(recordStore.getState()).sort(
+  const failures: PushFailure[] = [];
+  const queue = listQueuedEntries(recordStore.getState()).sort(
     (first, second) => Number(isMoveOut(first)) - Number(isMoveOut(second))
   );
-  for (const entry of entries) {
-    if (!isWaitingForParent(recordStore.getState(), entry)) {
-      await pushEntry(context, entry.type, entry.id);
+  for (const { type, id } of queue) {
+    // The user may have edited or discarded the record since the push started.
+    const state = recordStore.getState();
+    const entry = getEntry(state, type, id);
+    if (!isUnsynced(entry) || isWaitingForParent(state, entry)) continue;
+    if (failures.some((failure) => isChildOf(entry, failure.entry))) continue;
+    try {
+      await pushEntry(context, entry);
+    } catch (error) {
+      if (!isRecordSpecific(error)) throw error;
+      failures.push({ entry, error });
     }
   }
+  return failures;
 }

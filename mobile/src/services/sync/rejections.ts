@@ -1,6 +1,5 @@
-import { listLockedFieldChanges } from '@doorsill/domain';
-
 import { hasType, type RecordState, type UnsyncedEntry } from '../../stores/recordState';
+import { changesLockedFields } from '../../stores/recordViews';
 import { isChildOf, listUnsyncedEntries } from '../../stores/unsyncedRecords';
 
 /**
@@ -15,10 +14,8 @@ export function getKeepMethod(entry: UnsyncedEntry): KeepMethod | null {
   if (rejection === 'record_deleted') return 'saveAsNew';
   if (hasType(entry, 'inspections') && entry.server?.status === 'completed') return null;
   if (hasType(entry, 'leases')) {
-    const { server, local } = entry;
-    const changesLockedFields =
-      server?.finalisedAt && listLockedFieldChanges(server, local.fields).length > 0;
-    if (changesLockedFields || rejection === 'field_locked') return 'saveAsNew';
+    const isLocked = changesLockedFields(entry.local.fields, entry.server);
+    if (isLocked || rejection === 'field_locked') return 'saveAsNew';
   }
   return rejection === 'version_conflict' ? 'overwrite' : 'retry';
 }

@@ -11,7 +11,8 @@ import { pushQueuedRecords } from './push';
 // An inspection is saved on every keystroke.
 const EDIT_DEBOUNCE_MS = 400;
 
-export function createSyncService(context: SessionContext, onSynced: () => void) {
+/** `onSettled` also runs after a failed sync: with full storage, only it can free space. */
+export function createSyncService(context: SessionContext, onSettled: () => void) {
   const { http, connectivityStore, userStore, signal } = context;
   /** Holds the error of the latest sync, or null if it succeeded. */
   const errorStore = createStore<{ error: unknown }>(() => ({ error: null }));
@@ -27,17 +28,19 @@ export function createSyncService(context: SessionContext, onSynced: () => void)
     try {
       // Checked before the push, which would mark new records as sent.
       assertConnected(connectivityStore);
-      await pushQueuedRecords(context);
+      const [pushFailure] = await pushQueuedRecords(context);
       await pullRecords(context);
       userStore.setState(await getUser(http));
+      if (pushFailure) throw pushFailure.error;
+      errorStore.setState({ error: null });
+      retryTimer.resetBackoff();
     } catch (error) {
       errorStore.setState({ error });
       retryTimer.scheduleRetry();
       throw error;
+    } finally {
+      onSettled();
     }
-    errorStore.setState({ error: null });
-    retryTimer.resetBackoff();
-    onSynced();
   }
 
   /** Resolves after a complete sync that started after this call. */
