@@ -27,7 +27,7 @@ const tenantsSchema = z
   .overwrite((tenants) => tenants.filter(({ name, phone, email }) => name || phone || email))
   .max(LIMITS.tenantCount, `A lease has at most ${LIMITS.tenantCount} tenants`)
   .refine((tenants) => tenants.some(({ name }) => name !== ''), {
-    error: 'Enter the tenant’s name',
+    error: "Enter the tenant's name",
     path: [0, 'name'],
   });
 

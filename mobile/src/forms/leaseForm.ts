@@ -42,6 +42,18 @@ export const leaseFormSchema = z.custom<LeaseFormValues>().transform((values, co
   return data ?? z.NEVER;
 });
 
+/** The tenants of a finalised lease are locked, so no row may become empty and be dropped. */
+export const finalisedLeaseFormSchema = z
+  .custom<LeaseFormValues>()
+  .superRefine(({ tenants }, context) =>
+    tenants.forEach((tenant, index) => {
+      if (Object.values(tenant).some((text) => text.trim() !== '')) return;
+      const message = 'A tenant without a name needs an email or a phone number';
+      context.addIssue({ code: 'custom', path: ['tenants', index, 'email'], message });
+    })
+  )
+  .pipe(leaseFormSchema);
+
 export function createLeaseFormValues(lease: LeaseFields): LeaseFormValues {
   return {
     ...leaseFieldsSchema.parse(lease),

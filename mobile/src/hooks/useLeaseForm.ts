@@ -6,6 +6,7 @@ import { useRuntime } from '../contexts/runtimeContexts';
 import {
   createLeaseFormValues,
   createNewLeaseValues,
+  finalisedLeaseFormSchema,
   type LeaseForm,
   leaseFormSchema,
 } from '../forms/leaseForm';
@@ -28,6 +29,7 @@ export function useLeaseForm(leaseId: string, sourceLeaseId: string | undefined)
   const [defaultValues] = useState(() =>
     lease ? createLeaseFormValues(lease) : createNewLeaseValues(prefillSources)
   );
-  const form: LeaseForm = useForm({ defaultValues, resolver: zodResolver(leaseFormSchema) });
+  const schema = lease?.finalisedAt ? finalisedLeaseFormSchema : leaseFormSchema;
+  const form: LeaseForm = useForm({ defaultValues, resolver: zodResolver(schema) });
   return { form, lease };
 }

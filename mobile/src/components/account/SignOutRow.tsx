@@ -32,7 +32,7 @@ export function SignOutRow() {
       unsyncedWork.length > 0
         ? {
             title: 'Sign out and lose unsynced work?',
-            message: 'This is only on this phone, and signing out deletes it:',
+            message: 'Signing out deletes what is only on this phone:',
             items: unsyncedWork,
             confirmLabel: 'Sign out anyway',
             isDestructive: true,

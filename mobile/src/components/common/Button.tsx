@@ -32,7 +32,7 @@ export function Button(props: ButtonProps) {
       aria-label={label}
       className={clsx(
         'items-center justify-center rounded-full py-2',
-        isCompact ? 'min-h-11 px-4' : 'min-h-[52px] px-5',
+        isCompact ? 'min-h-11 px-4' : 'min-h-[52px] px-4 min-[380px]:px-5',
         backgroundClass,
         className
       )}

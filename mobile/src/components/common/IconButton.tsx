@@ -14,16 +14,18 @@ interface IconButtonProps {
   background?: ColorToken;
   size?: number;
   disabled?: boolean;
+  className?: string;
 }
 
 export function IconButton(props: IconButtonProps) {
-  const { icon, label, color = 'primary', background, size, ...touchableProps } = props;
+  const { icon, label, color = 'primary', background, size, className, ...touchableProps } = props;
   return (
     <Touchable
       aria-label={label}
       className={clsx(
         'h-11 w-11 items-center justify-center rounded-full',
-        background && `bg-${background}`
+        background && `bg-${background}`,
+        className
       )}
       {...touchableProps}>
       {(showsSpinner) =>

@@ -23,6 +23,7 @@ export function MenuButton({ title, items }: MenuButtonProps) {
       label="More actions"
       color="foreground"
       size={22}
+      className="-mr-2.5"
       onPress={openMenu}
     />
   );

@@ -6,7 +6,7 @@ import { Text } from './Text';
 /** `children` are shown at the end of the heading's line. */
 export function SectionHeading({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
-    <View className="min-h-8 flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="-mb-1.5 mt-1.5 min-h-8 flex-row flex-wrap items-center justify-between gap-x-3">
       <Text variant="subheading" role="heading">
         {title}
       </Text>

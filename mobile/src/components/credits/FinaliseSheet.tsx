@@ -61,11 +61,22 @@ export function FinaliseSheet({ initialPreview, onClose }: FinaliseSheetProps) {
         title={hasFreeCredit ? 'Uses your free credit' : 'Uses 1 credit'}
         subtitle={`Balance afterwards: ${formatCount(remainingBalance, 'credit')}`}
       />
-      {firstIssue && (
-        <Button label={firstIssue.actionLabel} disabled={isRunning} onPress={openFirstIssue} />
-      )}
       <ButtonRow>
-        <Button label="Not yet" variant="secondary" disabled={isRunning} onPress={dismissSheet} />
+        {firstIssue && (
+          <Button
+            label={firstIssue.actionLabel}
+            className="w-full"
+            disabled={isRunning}
+            onPress={openFirstIssue}
+          />
+        )}
+        <Button
+          label="Not yet"
+          variant="secondary"
+          className="grow"
+          disabled={isRunning}
+          onPress={dismissSheet}
+        />
         <Button
           label={firstIssue ? 'Finalise anyway' : 'Finalise lease'}
           variant={firstIssue ? 'secondary' : 'primary'}
@@ -94,7 +105,7 @@ export function FinaliseSheet({ initialPreview, onClose }: FinaliseSheetProps) {
           title={issues.map(({ message }) => message).join('\n')}
           detail={
             agreement.missingValues.length > 0
-              ? 'A missing value prints as a blank line to fill in by pen.'
+              ? 'Missing values print as blanks to fill in by pen.'
               : 'An unknown placeholder prints as it is written.'
           }
         />

@@ -73,9 +73,11 @@ export function InspectionReport({ inspection }: InspectionProps) {
       trailing={statusChip}
       footer={footer}
       isScrollable={false}>
-      {inspection.syncState === 'rejected' && <RejectionBanner />}
-      <FailedUploadsBanner photoIds={listPhotoIds(inspection)} />
-      <ReportPage inspection={inspection} />
+      <View className="flex-1 gap-3 px-5 pt-1">
+        {inspection.syncState === 'rejected' && <RejectionBanner />}
+        <FailedUploadsBanner photoIds={listPhotoIds(inspection)} />
+        <ReportPage inspection={inspection} />
+      </View>
     </Screen>
   );
 }

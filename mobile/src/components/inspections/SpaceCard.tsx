@@ -41,8 +41,8 @@ export function SpaceCard({ inspection, item }: { inspection: Inspection; item: 
       ) : (
         <PhotoGrid inspectionId={inspection.id} item={item} columnCount={4} />
       )}
-      <CommentField itemReference={itemReference} savedComment={item.comment} />
       <PhotoButtons itemReference={itemReference} photoCount={item.photos.length} />
+      <CommentField itemReference={itemReference} savedComment={item.comment} />
     </View>
   );
 }

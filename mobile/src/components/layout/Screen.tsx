@@ -12,7 +12,7 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** Stays between the header and the scrolling content. */
   toolbar?: ReactNode;
-  /** False for content that scrolls by itself. */
+  /** False for content that scrolls by itself and has its own padding. */
   isScrollable?: boolean;
 }
 
@@ -23,7 +23,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <View className="flex-1 bg-background" style={{ paddingBottom: footer ? 0 : bottomInset }}>
+    <View className="flex-1 bg-background">
       <ScreenHeader {...headerProps}>
         <OfflineChip />
       </ScreenHeader>
@@ -31,9 +31,10 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
       {isScrollable ? (
         <ScrollArea keyboardOffset={footerHeight} className="gap-3 px-5 pb-5 pt-1">
           {children}
+          {!footer && <View style={{ height: bottomInset }} />}
         </ScrollArea>
       ) : (
-        <View className="flex-1 gap-3 px-5 pt-1">{children}</View>
+        children
       )}
       {!!footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
@@ -41,7 +42,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
             className="border-t border-border bg-surface"
             style={{ paddingBottom: bottomInset }}>
             <View
-              className="gap-1.5 px-5 py-3"
+              className="gap-2 px-5 py-3"
               onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
               {footer}
             </View>

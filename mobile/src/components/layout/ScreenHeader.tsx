@@ -19,7 +19,7 @@ export function ScreenHeader(props: PropsWithChildren<ScreenHeaderProps>) {
   const navigation = useNavigation();
   const paddingTop = useSafeAreaInsets().top + 8;
   return (
-    <View className="flex-row items-center gap-1 pb-2 pl-2 pr-4" style={{ paddingTop }}>
+    <View className="flex-row items-center gap-1 pb-2 pl-2 pr-5" style={{ paddingTop }}>
       <IconButton
         icon={isModal ? 'close' : 'chevron-back'}
         label={isModal ? 'Close' : 'Back'}

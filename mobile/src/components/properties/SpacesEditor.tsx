@@ -74,7 +74,7 @@ export function SpacesEditor({ form, startsWithSheet }: SpacesEditorProps) {
         {spaces.length > 0 && <Text color="muted">{formatCount(spaces.length, 'space')}</Text>}
       </SectionHeading>
       {spaces.length === 0 ? (
-        <Text color="muted" className="-mt-3">
+        <Text color="muted" className="-mt-1.5">
           Add each room or area. Inspections go through them in this order.
         </Text>
       ) : (

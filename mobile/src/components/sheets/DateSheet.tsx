@@ -20,6 +20,9 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { Sheet } from './Sheet';
 
+// With one height for every month, the step buttons stay under the thumb.
+const SIX_WEEKS_HEIGHT = 316;
+
 interface DayButtonProps {
   date?: DateData;
   state?: string;
@@ -93,7 +96,7 @@ export function DateSheet({ title, selectedDate, onClose }: DateSheetProps) {
           onDayPress={({ dateString }) => onClose(dateString)}
           dayComponent={DayButton}
           firstDay={1}
-          showSixWeeks
+          style={{ minHeight: SIX_WEEKS_HEIGHT }}
           hideArrows
           renderHeader={() => null}
           theme={{

@@ -85,13 +85,13 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
                 <ScrollView
                   keyboardShouldPersistTaps="handled"
                   alwaysBounceVertical={false}
-                  contentContainerClassName="gap-3 px-5">
+                  contentContainerClassName="gap-3 px-5 pb-1">
                   {children}
                 </ScrollView>
               ) : (
                 children
               )}
-              {!!footer && <View className="gap-2 px-5 pt-4">{footer}</View>}
+              {!!footer && <View className="gap-3 px-5 pt-3">{footer}</View>}
             </View>
           </Animated.View>
         </Animated.View>

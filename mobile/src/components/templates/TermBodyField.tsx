@@ -54,6 +54,7 @@ export function TermBodyField({ form, index }: { form: TemplateForm; index: numb
         label="Text"
         multiline
         scrollEnabled={false}
+        style={{ minHeight: 160 }}
         selection={requestedSelection}
         onSelectionChange={({ nativeEvent }) => {
           userSelection.current = nativeEvent.selection;

@@ -30,14 +30,12 @@ export function AccountScreen() {
       <View className="-mt-12 px-5">
         <BalanceCard />
       </View>
-      <ScrollView contentContainerClassName="gap-3 px-5 pb-5 pt-2">
-        <View className="-mb-2 min-h-11 justify-center">
-          <SectionHeading title="Credit history">
-            {history.length > RECENT_TXN_COUNT && (
-              <TextButton label="See all" onPress={() => navigation.navigate('CreditHistory')} />
-            )}
-          </SectionHeading>
-        </View>
+      <ScrollView contentContainerClassName="gap-3 px-5 pb-5 pt-1">
+        <SectionHeading title="Credit history">
+          {history.length > RECENT_TXN_COUNT && (
+            <TextButton label="See all" onPress={() => navigation.navigate('CreditHistory')} />
+          )}
+        </SectionHeading>
         {/* Every account has the free credit's transaction once it has synced. */}
         {history.length === 0 ? (
           <SkeletonCards count={1} label="Loading credit history" />

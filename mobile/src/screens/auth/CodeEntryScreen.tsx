@@ -38,7 +38,7 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>) {
             Check your email
           </Text>
           <Text color="muted">
-            We sent a six-digit code to <Text weight="semibold">{email}</Text>. It works for{' '}
+            We sent a six-digit code to <Text weight="semibold">{email}</Text>.{'\n'}It works for{' '}
             {SIGN_IN_CODE.lifetimeMinutes} minutes.
           </Text>
         </View>

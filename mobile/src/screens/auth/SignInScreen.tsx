@@ -1,6 +1,6 @@
 import { emailSchema } from '@doorsill/domain';
 import { clsx } from 'clsx';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -12,15 +12,14 @@ import { EMAIL_INPUT_PROPS, TextField } from '../../components/forms/TextField';
 import { BrandHeader } from '../../components/layout/BrandHeader';
 import { ScrollArea } from '../../components/layout/ScrollArea';
 import { useRuntime } from '../../contexts/runtimeContexts';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useSignInStep } from '../../hooks/useSignInStep';
 import type { ScreenProps } from '../../navigation/routes';
-
-const SHORT_SCREEN_HEIGHT = 700;
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { auth } = useRuntime();
   const expiredUser = useStore(auth.authStore, (state) => state.expiredUser);
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const paddingBottom = useSafeAreaInsets().bottom + 20;
 
   async function requestCode(email: string): Promise<void> {

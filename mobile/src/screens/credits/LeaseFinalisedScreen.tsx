@@ -33,7 +33,12 @@ function LeaseFinalised({ lease }: { lease: Lease }) {
 
   const footer = (
     <ButtonRow>
-      <Button label="Done" variant="secondary" onPress={() => navigation.goBack()} />
+      <Button
+        label="Done"
+        variant="secondary"
+        className="grow"
+        onPress={() => navigation.goBack()}
+      />
       <Button
         icon="mail-outline"
         label="Email to tenant"

@@ -52,6 +52,7 @@ export function PropertyEditorScreen({ route }: ScreenProps<'PropertyEditor'>) {
             icon="trash-outline"
             label="Delete property"
             color="danger"
+            className="-mr-2.5"
             onPress={deleteRecord}
           />
         )

@@ -60,6 +60,7 @@ export function TemplateEditorScreen({ route, navigation }: ScreenProps<'Templat
         icon="add"
         label="Add term"
         variant="secondary"
+        className="grow"
         disabled={termList.isFull}
         onPress={termList.addTerm}
       />

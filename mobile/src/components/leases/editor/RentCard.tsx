@@ -24,20 +24,20 @@ interface AmountFieldProps {
   className?: string;
 }
 
-function AmountField({ form, name, ...fieldProps }: AmountFieldProps) {
-  function showParsedAmount(): void {
-    const currency = form.getValues('currency');
-    const result = parseAmountInput(form.getValues(name), currency);
-    if (result.success) form.setValue(name, formatAmountInput(result.amount, currency));
-    void form.trigger(name);
-  }
+function showParsedAmount(form: LeaseForm, name: AmountFieldName): void {
+  const currency = form.getValues('currency');
+  const result = parseAmountInput(form.getValues(name), currency);
+  if (result.success) form.setValue(name, formatAmountInput(result.amount, currency));
+  void form.trigger(name);
+}
 
+function AmountField({ form, name, ...fieldProps }: AmountFieldProps) {
   return (
     <FormTextField
       control={form.control}
       name={name}
       keyboardType="decimal-pad"
-      onBlur={showParsedAmount}
+      onBlur={() => showParsedAmount(form, name)}
       {...NEXT_FIELD_PROPS}
       {...fieldProps}
     />
@@ -58,7 +58,10 @@ export function RentCard({ form }: { form: LeaseForm }) {
       isSelected: code === currency.value,
     })).sort((first, second) => Number(second.isSelected) - Number(first.isSelected));
     const code = await askChoice({ title: 'Currency', choices });
-    if (code) currency.onChange(code);
+    if (!code) return;
+    currency.onChange(code);
+    showParsedAmount(form, 'rentAmount');
+    showParsedAmount(form, 'depositAmount');
   }
 
   return (

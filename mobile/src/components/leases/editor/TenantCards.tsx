@@ -1,6 +1,5 @@
 import { LIMITS } from '@doorsill/domain';
 import { useFieldArray } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { EMPTY_CONTACT, type LeaseForm } from '../../../forms/leaseForm';
 import { Button } from '../../common/Button';
@@ -18,14 +17,13 @@ export function TenantCards({ form }: { form: LeaseForm }) {
         return (
           <Card key={id} title={partyName}>
             {hasSeveralTenants && (
-              <View className="absolute right-1.5 top-1.5">
-                <IconButton
-                  icon="trash-outline"
-                  label={`Remove ${partyName.toLowerCase()}`}
-                  color="muted"
-                  onPress={() => remove(index)}
-                />
-              </View>
+              <IconButton
+                icon="trash-outline"
+                label={`Remove ${partyName.toLowerCase()}`}
+                color="muted"
+                className="absolute right-1.5 top-1.5"
+                onPress={() => remove(index)}
+              />
             )}
             <ContactFields form={form} path={`tenants.${index}`} partyName={partyName} />
           </Card>
