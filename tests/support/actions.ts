@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 /** `screen`, or the result of `within(element)`. */
@@ -19,4 +19,15 @@ export async function typeText(label: Name, text: string, scope: Scope = screen)
   await fireEventAsync(field, 'focus');
   await fireEventAsync.changeText(field, text);
   await fireEventAsync(field, 'blur');
+}
+
+export async function pressMenuItem(name: Name): Promise<void> {
+  await pressButton('More actions');
+  await pressButton(name);
+}
+
+/** Waits until a fake has recorded a call in `calls`, and returns the first one. */
+export async function waitForCall<Call>(calls: Call[]): Promise<Call> {
+  await waitFor(() => expect(calls).not.toHaveLength(0), WAIT_OPTIONS);
+  return calls[0];
 }

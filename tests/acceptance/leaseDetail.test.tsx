@@ -1,0 +1,87 @@
+import { buildInspectionItem, buildItemPhoto } from '@doorsill/domain/src/testing/factories';
+import {
+  createFinalisedLease,
+  createInspection,
+  getSyncPage,
+} from '@doorsill/server/src/testing/requests';
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, pressMenuItem } from '../support/actions';
+import { syncApp } from '../support/app';
+import { createAccount } from '../support/backend';
+import { openDraft, openFinalisedLease, openLease } from '../support/leases';
+
+it('marks a missing value in the agreement', async () => {
+  await openDraft({ depositAmount: null });
+
+  expect(screen.getByText('[deposit amount]')).toBeOnTheScreen();
+});
+
+it('terminates a finalised lease after saying that the credit is not returned', async () => {
+  const { account } = await openFinalisedLease();
+  await pressMenuItem('Terminate');
+  await screen.findByText(/The credit is not returned/);
+
+  await pressButton('Terminate');
+  await syncApp();
+
+  expect(screen.getByText('Terminated')).toBeOnTheScreen();
+  expect((await getSyncPage(account)).leases).toMatchObject([{ status: 'terminated' }]);
+});
+
+it('copies a finalised lease to a new draft', async () => {
+  const { account, lease } = await openFinalisedLease();
+
+  await pressMenuItem('Copy to new draft');
+  await pressButton('Save draft');
+  await syncApp();
+
+  const { propertyId, tenants, rentAmount } = lease;
+  expect((await getSyncPage(account)).leases).toMatchObject([
+    lease,
+    { status: 'draft', propertyId, tenants, rentAmount },
+  ]);
+});
+
+describe('Delete', () => {
+  it('names the inspections and photo links that go with the lease', async () => {
+    const account = await createAccount();
+    const { id: leaseId } = await createFinalisedLease(account);
+    const items = [buildInspectionItem({ photos: [buildItemPhoto()] })];
+    await createInspection(account, { leaseId, items });
+    await openLease(account);
+
+    await pressMenuItem('Delete');
+
+    expect(await screen.findByText('Move-in inspection, 1 photo')).toBeOnTheScreen();
+    expect(screen.getByText(/The credit is not returned.*photo links/)).toBeOnTheScreen();
+  });
+
+  it('removes the lease from the list and the server', async () => {
+    const { account } = await openDraft();
+    await pressMenuItem('Delete');
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No leases yet')).toBeOnTheScreen();
+    expect((await getSyncPage(account)).leases).toEqual([]);
+  });
+
+  it('shows "You\'re offline" without a connection', async () => {
+    const { phone } = await openDraft();
+    phone.setConnected(false);
+
+    await pressMenuItem('Delete');
+
+    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  });
+
+  it('on another phone replaces the open screen with a message', async () => {
+    const { account, lease } = await openDraft();
+    await account.api.delete(`/leases/${lease.id}`).expect(204);
+
+    await syncApp();
+
+    expect(screen.getByText('This lease was deleted')).toBeOnTheScreen();
+  });
+});
