@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import { addCalendarDays, getUtcDate } from '@doorsill/domain';
 import { sql } from 'drizzle-orm';
 import supertest from 'supertest';
@@ -81,6 +83,20 @@ it('completes a running request before it closes', async () => {
   await closing;
 
   expect(response.status).toBe(204);
+});
+
+it('serves no further request on a keep-alive connection that was busy at closing', async () => {
+  let closing;
+  function closeServer(_request, _response, next) {
+    closing ??= server.close();
+    next();
+  }
+  const server = await startServer({ ...options, middleware: [closeServer] });
+  onTestFinished(() => closing);
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  await getHealth(server).agent(agent).expect(200);
+
+  await expect(getHealth(server).agent(agent)).rejects.toThrow(/ECONN|socket hang up/);
 });
 
 describe('when PostgreSQL drops its connections', () => {

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 
 import express, { type RequestHandler } from 'express';
 import { run } from 'graphile-worker';
@@ -23,6 +23,15 @@ interface RunningServer {
   close(): Promise<void>;
 }
 
+/** `close` ends only idle connections, so a proxy could keep a busy one open indefinitely. */
+function closeConnectionsOnShutdown(httpServer: Server): void {
+  httpServer.on('request', (_request, response) => {
+    response.on('finish', () => {
+      if (!httpServer.listening) httpServer.closeIdleConnections();
+    });
+  });
+}
+
 /** Migrates the database, serves the API and runs jobs. */
 export async function startServer({
   middleware = [],
@@ -34,6 +43,7 @@ export async function startServer({
   await mkdir(config.photoDirectory, { recursive: true });
 
   const httpServer = createServer(express().use(...middleware, createApp(dependencies)));
+  closeConnectionsOnShutdown(httpServer);
   const port = await listenOnPort(httpServer, config.port);
   const worker = await run(createWorkerOptions(dependencies));
 
