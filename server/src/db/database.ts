@@ -3,11 +3,17 @@ import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { memoise } from '../memoise';
+
 const CONNECTION_TIMEOUT_MS = 10_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = Omit<NodePgDatabase, 'transaction'> & { $client: pg.Pool };
-export type Transaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
+/** One pooled connection, between BEGIN and COMMIT. */
+export type Transaction = Omit<NodePgDatabase, 'transaction'> & { $client: pg.PoolClient };
+
+// A connection keeps one instance, so that its prepared statements outlive a transaction.
+const getConnection = memoise((client: pg.PoolClient) => drizzle(client, DRIZZLE_OPTIONS));
 
 export function createDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
   const pool = new pg.Pool({
@@ -31,7 +37,8 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await drizzle(client, DRIZZLE_OPTIONS).transaction(run, config);
+    const connection = getConnection(client);
+    return await connection.transaction(() => run(connection), config);
   } finally {
     client.release();
   }

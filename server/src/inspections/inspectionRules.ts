@@ -8,7 +8,7 @@ import type { WriteContext } from '../db/writeTransaction';
 import { ApiError } from '../http/apiError';
 import { deletePhotos } from '../photos/deletePhotos';
 import { assertNoLockedChanges } from '../records/lockedFields';
-import { getReferencedRecord } from '../records/readRecords';
+import { getRecord } from '../records/readRecords';
 import type { RecordRules } from '../records/writeRecords';
 import { listLeaseInspections } from './leaseInspections';
 
@@ -46,7 +46,7 @@ export const inspectionRules: RecordRules<'inspections'> = {
   type: 'inspections',
 
   async beforeCreate(context, fields) {
-    await getReferencedRecord(context, 'leases', fields.leaseId);
+    await getRecord(context, 'leases', fields.leaseId);
     await assertInspectionOrder(context, fields);
     await assertUnusedShareToken(context, fields.shareToken);
   },

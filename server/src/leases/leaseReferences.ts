@@ -4,7 +4,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { leases } from '../db/schema';
 import type { WriteContext } from '../db/writeTransaction';
 import { ApiError } from '../http/apiError';
-import { getReferencedRecord } from '../records/readRecords';
+import { getRecord } from '../records/readRecords';
 
 /** `template` is null for the default template. Throws `reference_not_found`. */
 export async function getLeaseReferences(
@@ -12,8 +12,8 @@ export async function getLeaseReferences(
   { propertyId, templateId }: LeaseFields
 ) {
   return {
-    property: await getReferencedRecord(context, 'properties', propertyId),
-    template: templateId ? await getReferencedRecord(context, 'templates', templateId) : null,
+    property: await getRecord(context, 'properties', propertyId),
+    template: templateId ? await getRecord(context, 'templates', templateId) : null,
   };
 }
 

@@ -100,7 +100,7 @@ describe('deletePhotos', () => {
 
     const deletion = runWriteTransaction(server.database, user.id, async (context) => {
       await deletePhotos(context, [inspection.id]);
-      context.transaction.rollback();
+      throw new Error('Rollback');
     });
     await expect(deletion).rejects.toThrow('Rollback');
     await server.runJobs();

@@ -2,12 +2,11 @@ import type { FieldsByType, RecordsByType, RecordType, WriteMetadata } from '@do
 import { sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
-import { getOnlyRow } from '../db/database';
 import { matchOwnedRow } from '../db/ownedRows';
 import { writeTombstones } from '../db/tombstones';
 import type { WriteContext } from '../db/writeTransaction';
 import { ApiError } from '../http/apiError';
-import { assertNotDeleted, findRecord, RECORD_TABLES, selectRecords } from './readRecords';
+import { assertNotDeleted, findRecord, getRecord, RECORD_TABLES } from './readRecords';
 
 /** The rules of one record type. A hook throws to reject the write, and updates dependent rows. */
 export interface RecordRules<Type extends RecordType> {
@@ -26,15 +25,6 @@ interface RecordWrite<Type extends RecordType> extends WriteMetadata {
   fields: FieldsByType[Type];
 }
 
-function getWrittenRecord<Type extends RecordType>(
-  { transaction, ownerId }: WriteContext,
-  type: Type,
-  id: string
-) {
-  const filter = matchOwnedRow(RECORD_TABLES[type], ownerId, id);
-  return selectRecords(transaction, type, filter).then(getOnlyRow);
-}
-
 /** Writes only `changes`: the reminder job sets `reminderSentAt` without the account's lock. */
 export async function updateRecord<Type extends RecordType>(
   context: WriteContext,
@@ -48,7 +38,7 @@ export async function updateRecord<Type extends RecordType>(
     .update<PgTable>(RECORD_TABLES[type])
     .set({ ...changes, version, lastClientId, updatedAt: sql`now()` })
     .where(matchOwnedRow(RECORD_TABLES[type], ownerId, id));
-  return getWrittenRecord(context, type, id);
+  return getRecord(context, type, id);
 }
 
 async function createRecord<Type extends RecordType>(
@@ -62,7 +52,7 @@ async function createRecord<Type extends RecordType>(
   await transaction
     .insert<PgTable>(RECORD_TABLES[rules.type])
     .values({ ...fields, ownerId, id, version, lastClientId: clientId });
-  return getWrittenRecord(context, rules.type, id);
+  return getRecord(context, rules.type, id);
 }
 
 export async function saveRecord<Type extends RecordType>(

@@ -8,9 +8,10 @@ import { afterAll, beforeEach, expect, it } from 'vitest';
 import { users } from '../db/schema';
 import { writeTombstones } from '../db/tombstones';
 import { runWriteTransaction } from '../db/writeTransaction';
+import { createUploadedPhoto } from '../photos/testing/photoRequests';
 import { runInParallel } from '../testing/concurrency';
 import {
-  createInspection,
+  createFinalisedLease,
   createProperty,
   createTemplate,
   getSyncPage,
@@ -64,14 +65,21 @@ it('returns only the records that changed after the cursor', async () => {
   expect(page).toEqual({ ...EMPTY_PAGE, cursor: updated.version, properties: [updated] });
 });
 
-it('returns no row of another account', async () => {
-  const { cursor } = await getSyncPage(user);
+it('returns an empty page with the same cursor when nothing has changed', async () => {
+  const { version: cursor } = await createProperty(user);
+
+  expect(await getSyncPage(user, cursor)).toEqual({ ...EMPTY_PAGE, cursor });
+});
+
+it('returns no row of another account whose version is in the range of the page', async () => {
+  await server.database.update(users).set({ syncVersion: 100 }).where(eq(users.id, user.id));
   const otherUser = await createTestUser(server);
-  await createInspection(otherUser);
+  await createUploadedPhoto(otherUser);
+  await createFinalisedLease(otherUser);
   await createTemplate(otherUser);
   await otherUser.api.delete(`/leases/${randomUUID()}`).expect(204);
 
-  expect(await getSyncPage(user, cursor)).toEqual({ ...EMPTY_PAGE, cursor });
+  expect(await getSyncPage(user, 1)).toEqual({ ...EMPTY_PAGE, cursor: 100 });
 });
 
 it('ends a page with the whole version that reaches the row limit', async () => {

@@ -12,6 +12,17 @@ import { RECORD_TABLES, selectRecords } from '../records/readRecords';
 /** A page ends with the version at which it reaches either limit. */
 export const PAGE_LIMITS = { rowCount: 500, byteCount: 1_000_000 };
 
+const EMPTY_PAGE: Omit<SyncPage, 'cursor'> = {
+  hasMore: false,
+  properties: [],
+  templates: [],
+  leases: [],
+  inspections: [],
+  photos: [],
+  creditTxns: [],
+  tombstones: [],
+};
+
 const SYNCED_TABLES = [...Object.values(RECORD_TABLES), photos, creditTxns, tombstones];
 
 type SyncedTable = (typeof SYNCED_TABLES)[number];
@@ -48,6 +59,7 @@ export function readSyncPage(
 ): Promise<SyncPage> {
   async function readPage(transaction: Transaction): Promise<SyncPage> {
     const { syncVersion } = await getUserRow(transaction, ownerId);
+    if (clientCursor === syncVersion) return { ...EMPTY_PAGE, cursor: syncVersion };
     // Only a restore from a backup puts a client ahead of the server. Such a client starts over.
     const since = clientCursor > syncVersion ? 0 : clientCursor;
     const cursor = (await findLastPageVersion(transaction, ownerId, since)) ?? syncVersion;
