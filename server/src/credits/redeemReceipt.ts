@@ -40,8 +40,9 @@ function assertRedeemable(purchase: StorePurchase, user: User, storeTesterEmails
 
 function getCreditCount(purchase: StorePurchase): number {
   const productId = PRODUCT_IDS.find((id) => id === purchase.productId);
-  if (!productId)
+  if (!productId) {
     throw new ApiError('receipt_invalid', `productId ${purchase.productId} is unknown`);
+  }
   return PRODUCT_CREDITS[productId];
 }
 
@@ -71,8 +72,9 @@ export async function redeemReceipt(
   { platform, purchaseToken }: Receipt
 ): Promise<PurchaseResponse> {
   const verifier = receiptVerifiers[platform];
-  if (!verifier)
+  if (!verifier) {
     throw new ApiError('store_not_configured', `platform ${platform} has no store credentials`);
+  }
   const purchase = await verifier.getPurchase(purchaseToken);
   assertRedeemable(purchase, await getUser(database, userId), config.storeTesterEmails);
   return runWriteTransaction(database, userId, (context) => creditPurchase(context, purchase));

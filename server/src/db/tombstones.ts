@@ -18,11 +18,22 @@ export async function writeTombstones(
     .onConflictDoNothing();
 }
 
+function matchTombstone(ownerId: string, recordType: Tombstone['recordType'], id: string) {
+  return and(matchOwnedRow(tombstones, ownerId, id), eq(tombstones.recordType, recordType));
+}
+
 export async function hasTombstone(
   { transaction, ownerId }: WriteContext,
   recordType: Tombstone['recordType'],
   id: string
 ): Promise<boolean> {
-  const filter = and(matchOwnedRow(tombstones, ownerId, id), eq(tombstones.recordType, recordType));
-  return (await transaction.$count(tombstones, filter)) > 0;
+  return (await transaction.$count(tombstones, matchTombstone(ownerId, recordType, id))) > 0;
+}
+
+export async function deleteTombstone(
+  { transaction, ownerId }: WriteContext,
+  recordType: Tombstone['recordType'],
+  id: string
+): Promise<void> {
+  await transaction.delete(tombstones).where(matchTombstone(ownerId, recordType, id));
 }

@@ -1,14 +1,19 @@
 import { randomUUID } from 'node:crypto';
+import { createServer } from 'node:net';
 
 import { RECORD_TYPES } from '@doorsill/domain';
 import { buildProperty } from '@doorsill/domain/src/testing/factories';
 import { sql } from 'drizzle-orm';
-import { afterAll, expect, it } from 'vitest';
+import supertest from 'supertest';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
 
+import { createApp } from '../app';
 import { runWriteTransaction } from '../db/writeTransaction';
+import { createDependencies } from '../dependencies';
 import { putRecord } from '../testing/requests';
 import { startTestServer } from '../testing/testServer';
 import { createTestUser } from '../testing/testUser';
+import { listenOnPort } from './listen';
 
 const server = await startTestServer();
 const user = await createTestUser(server);
@@ -69,6 +74,22 @@ it('returns 503 for a request whose PostgreSQL connection is dropped', async () 
     await expect.poll(dropBlockedConnections, { timeout: 30_000 }).toMatchObject({ rowCount: 1 });
     return pendingResponse;
   });
+
+  expect(response).toMatchObject({ status: 503, body: { code: 'database_unavailable' } });
+});
+
+it('returns 503 for /health while PostgreSQL is unreachable', async () => {
+  const resettingServer = createServer((socket) => socket.resetAndDestroy());
+  const port = await listenOnPort(resettingServer, 0, '127.0.0.1');
+  onTestFinished(() => resettingServer.close());
+  const config = {
+    ...server.config,
+    databaseUrl: `postgres://doorsill@127.0.0.1:${port}/doorsill`,
+  };
+
+  const response = await supertest(createApp(createDependencies({ ...server, config }))).get(
+    '/health'
+  );
 
   expect(response).toMatchObject({ status: 503, body: { code: 'database_unavailable' } });
 });

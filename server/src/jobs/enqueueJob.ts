@@ -1,14 +1,18 @@
 import { sql } from 'drizzle-orm';
 
-import type { Transaction } from '../db/database';
+import type { Database, Transaction } from '../db/database';
 
-/** The job exists only if `transaction` commits. `taskName` is a key of `createTaskList`. */
+/** In a transaction, the job exists only after the commit. `taskName` is a key of `createTaskList`. */
 export async function enqueueJob(
-  transaction: Transaction,
+  database: Database | Transaction,
   taskName: string,
-  payload: object
+  payload: object,
+  delayHours = 0
 ): Promise<void> {
-  await transaction.execute(
-    sql`select graphile_worker.add_job(${taskName}, ${JSON.stringify(payload)}::json)`
-  );
+  await database.execute(sql`
+    select graphile_worker.add_job(
+      ${taskName}, ${JSON.stringify(payload)}::json,
+      run_at => now() + make_interval(hours => ${delayHours})
+    )
+  `);
 }

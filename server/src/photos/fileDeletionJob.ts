@@ -1,4 +1,4 @@
-import { inArray, sql } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import type { TaskList } from 'graphile-worker';
 import { z } from 'zod';
 
@@ -10,6 +10,7 @@ import { deletePhotoFiles } from './photoFiles';
 
 const TASK_NAME = 'delete_photo_files';
 const TOKENS_PER_JOB = 1000;
+const ORPHAN_DELAY_HOURS = 24;
 
 const payloadSchema = z.object({ tokens: z.array(z.base64url()) });
 
@@ -26,10 +27,7 @@ export async function enqueueFileDeletion(
 
 /** Deletes the files of `token` after a day, unless its upload has committed a row by then. */
 export async function scheduleOrphanDeletion(database: Database, token: string): Promise<void> {
-  const payload = JSON.stringify({ tokens: [token] });
-  await database.execute(
-    sql`select graphile_worker.add_job(${TASK_NAME}, ${payload}::json, run_at => now() + '1 day')`
-  );
+  await enqueueJob(database, TASK_NAME, { tokens: [token] }, ORPHAN_DELAY_HOURS);
 }
 
 /** The task never deletes the files of a token that has a row in `photos`. */

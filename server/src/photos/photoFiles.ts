@@ -25,10 +25,11 @@ export async function writePhotoFiles(
   token: string,
   images: PhotoImages
 ): Promise<void> {
-  for (const variant of PHOTO_VARIANTS) {
+  const writes = PHOTO_VARIANTS.map((variant) => {
     const filePath = path.join(photoDirectory, getPhotoFileName(token, variant));
-    await writeFile(filePath, images[variant], { flag: 'wx', flush: true });
-  }
+    return writeFile(filePath, images[variant], { flag: 'wx', flush: true });
+  });
+  await Promise.all(writes);
   // Windows has no fsync for a directory.
   if (process.platform !== 'win32') await syncDirectory(photoDirectory);
 }

@@ -92,6 +92,24 @@ describe('GET /r/:shareToken', () => {
     expect(response.status).toBe(200);
   });
 
+  it('returns 404 once the account is deleted', async () => {
+    const { inspection } = await createUploadedPhoto(user);
+    await user.api.delete('/account').expect(204);
+
+    const response = await fetch(`${server.url}/r/${inspection.shareToken}`);
+
+    expect(response.status).toBe(404);
+  });
+
+  it('refers to fonts that load without a session', async () => {
+    const { inspection } = await createUploadedPhoto(user);
+    const { text } = await user.api.get(`/r/${inspection.shareToken}`);
+
+    const responses = await Promise.all(text.match(/http\S+\.woff2/g).map((url) => fetch(url)));
+
+    expect(responses.map(({ status }) => status)).toEqual([200, 200, 200]);
+  });
+
   it('forbids indexing', async () => {
     const { inspection } = await createUploadedPhoto(user);
 

@@ -2,7 +2,8 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../db/database';
 import { matchOwnedRow } from '../db/ownedRows';
-import { inspections, photos, tombstones } from '../db/schema';
+import { inspections, photos } from '../db/schema';
+import { deleteTombstone } from '../db/tombstones';
 import { runWriteTransaction, type WriteContext } from '../db/writeTransaction';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
@@ -46,18 +47,17 @@ async function getUploadTarget(
 
 /** Repeats the checks under the account lock. Returns `token`, or that of a concurrent upload. */
 async function insertPhotoRow(
-  { transaction, version }: WriteContext,
+  context: WriteContext,
   upload: PhotoUpload,
   token: string
 ): Promise<string> {
+  const { transaction, version } = context;
   const { inspectionId, storedToken } = await getUploadTarget(transaction, upload);
   if (storedToken) return storedToken;
   const { ownerId, itemId, photoId: id } = upload;
   await transaction.insert(photos).values({ ownerId, id, inspectionId, itemId, token, version });
   // A phone that keeps its copy after a conflict can list and upload a deleted photo again.
-  await transaction
-    .delete(tombstones)
-    .where(and(matchOwnedRow(tombstones, ownerId, id), eq(tombstones.recordType, 'photos')));
+  await deleteTombstone(context, 'photos', id);
   return token;
 }
 

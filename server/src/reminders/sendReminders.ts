@@ -62,7 +62,8 @@ export async function sendReminders(
     }
   }
   logger.info({ today, sentCount }, 'Reminder run finished');
-  if (retryableCount > 0)
+  if (retryableCount > 0) {
     throw new Error(`Reminders failed for ${retryableCount} of the due leases`);
+  }
   return sentCount;
 }

@@ -30,8 +30,9 @@ export function createAccessTokenCache(
       body: new URLSearchParams({ grant_type: GRANT_TYPE, assertion }),
       signal,
     });
-    if (status !== 200)
+    if (status !== 200) {
       throw new Error(`token_uri of the service account returned status ${status}`);
+    }
     const { access_token: value, expires_in: lifetimeSeconds } = tokenBodySchema.parse(body);
     return { value, expiresAtMs: Date.now() + (lifetimeSeconds - EXPIRY_MARGIN_SECONDS) * 1000 };
   }
