@@ -7,7 +7,7 @@ import tseslint from 'typescript-eslint';
 
 const ROOT_DIRECTORY = import.meta.dirname;
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'tests/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'tests/**', 'mobile/jest.setup.js'];
 
 // Imports go one way: dev → mobile or server → domain.
 const FORBIDDEN_IMPORTS = {

@@ -27,7 +27,7 @@ function createProject(platform) {
       '/node_modules/@react-native/babel-preset/',
     ],
     moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/emptyModule.js' },
-    setupFiles: ['<rootDir>/tests/support/nativeMocks.js'],
+    setupFiles: ['<rootDir>/mobile/jest.setup.js'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/failOnConsole.js'],
   };
 }

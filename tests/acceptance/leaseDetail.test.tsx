@@ -1,7 +1,13 @@
-import { buildInspectionItem, buildItemPhoto } from '@doorsill/domain/src/testing/factories';
+import {
+  buildInspectionItem,
+  buildItemPhoto,
+  buildTerm,
+} from '@doorsill/domain/src/testing/factories';
 import {
   createFinalisedLease,
   createInspection,
+  createLease,
+  createTemplate,
   getSyncPage,
 } from '@doorsill/server/src/testing/requests';
 import { screen } from '@testing-library/react-native';
@@ -15,6 +21,16 @@ it('marks a missing value in the agreement', async () => {
   await openDraft({ depositAmount: null });
 
   expect(screen.getByText('[deposit amount]')).toBeOnTheScreen();
+});
+
+it('shows the paragraphs of a term separately', async () => {
+  const account = await createAccount();
+  const terms = [buildTerm({ body: 'One cat.\n\n\nNo dogs.' })];
+  await createLease(account, { templateId: (await createTemplate(account, { terms })).id });
+
+  await openLease(account);
+
+  expect(screen.getAllByText(/^(One cat|No dogs)\.$/)).toHaveLength(2);
 });
 
 it('terminates a finalised lease after saying that the credit is not returned', async () => {

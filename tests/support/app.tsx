@@ -35,7 +35,7 @@ export async function createPhone(account?: TestUser): Promise<TestPhone> {
   return phone;
 }
 
-export async function closeApp(): Promise<void> {
+async function closeApp(): Promise<void> {
   const closedApp = runningApp;
   runningApp = null;
   closedApp?.unmount();

@@ -48,10 +48,6 @@ export async function runReminderJob(): Promise<void> {
   await callControl('sendReminders');
 }
 
-export function runQueuedJobs() {
-  return callControl('runJobs');
-}
-
 /** Renders a recorded document to an A4 PDF with Chromium, and parses the PDF. */
 export function readPdfPages({ html }: { html: string }) {
   return callControl('readPdfPages', html);

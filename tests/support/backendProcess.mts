@@ -25,7 +25,6 @@ const controls = {
   listMails: server.inbox.listMails,
   getSignInCode: server.inbox.getSignInCode,
   sendReminders: () => sendReminders(server),
-  runJobs: server.runJobs,
   async readPdfPages(html: string) {
     browser ??= launchChromium();
     return readPdf(await renderPdf(await browser, html, 'A4'));

@@ -8,7 +8,7 @@ import {
   buildTerm,
   createTestId,
 } from '../testing/factories';
-import { buildAgreement } from './agreement';
+import { buildAgreement, buildTemplatePreview } from './agreement';
 import { DEFAULT_TEMPLATE } from './defaultTemplate';
 
 function buildSingleTermAgreement(termOverrides, leaseOverrides = {}) {
@@ -88,5 +88,15 @@ describe('buildAgreement', () => {
     );
 
     expect(agreement).toMatchObject({ property: { name: 'Deleted property' }, terms: [] });
+  });
+});
+
+describe('buildTemplatePreview', () => {
+  it('shows each placeholder as its own value', () => {
+    const [term] = buildTemplatePreview(
+      buildTemplate({ terms: [buildTerm({ body: '{endDate}' })] })
+    );
+
+    expect(term.paragraphs).toMatchObject([[{ kind: 'value', text: '{endDate}' }]]);
   });
 });
