@@ -1,4 +1,4 @@
-import type { SignInResponse, User } from '@doorsill/domain';
+import type { SignInResponse } from '@doorsill/domain';
 import isEqual from 'fast-deep-equal';
 
 import { createAuthStore } from '../../stores/authStore';

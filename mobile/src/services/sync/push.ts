@@ -18,6 +18,7 @@ import { isChildOf, listParents, listQueuedEntries } from '../../stores/unsynced
 import { putRecord } from '../api/recordsApi';
 import { ApiError, getPermanentError } from '../errors';
 import type { SessionContext } from '../session/sessionContext';
+import { pullRecords } from './pull';
 
 type ServerRecord = RecordsByType[RecordType];
 
@@ -98,6 +99,8 @@ async function pushEntry(context: SessionContext, entry: UnsyncedEntry): Promise
   } catch (error) {
     const permanentError = getPermanentError(error);
     if (!permanentError) throw error;
+    // The user must not choose before the phone knows what else was deleted with the record.
+    if (permanentError.code === 'record_deleted') await pullRecords(context);
     await storeRejection(recordStore, entry, permanentError);
   }
 }
@@ -119,10 +122,10 @@ export async function pushQueuedRecords(context: SessionContext): Promise<PushFa
     (first, second) => Number(isMoveOut(first)) - Number(isMoveOut(second))
   );
   for (const { type, id } of queue) {
-    // The user may have edited or discarded the record since the push started.
+    // The record may have been edited, discarded or rejected since the push started.
     const state = recordStore.getState();
     const entry = getEntry(state, type, id);
-    if (!isUnsynced(entry) || isWaitingForParent(state, entry)) continue;
+    if (!isUnsynced(entry) || entry.local.rejection || isWaitingForParent(state, entry)) continue;
     if (failures.some((failure) => isChildOf(entry, failure.entry))) continue;
     try {
       await pushEntry(context, entry);

@@ -208,6 +208,22 @@ describe('a tombstone from another phone', () => {
     expect(inspections.map(({ type }) => type).sort()).toEqual(['moveIn', 'moveOut']);
   });
 
+  it('retains that move-in when a PUT finds the deletion before a pull', async ({ app, user }) => {
+    const { leaseId } = await saveInspection(app, { status: 'completed' });
+    await app.sync();
+    await saveInspection(app, { leaseId, type: 'moveOut' });
+    await app.editRecord('leases', leaseId, { reminderDays: 7 });
+    await user.api.delete(`/leases/${leaseId}`).expect(204);
+    app.phone.network.failRequest('GET /sync');
+    await expect(app.sync()).rejects.toThrow(NetworkError);
+    await keepEveryCopy(app);
+
+    await app.sync();
+    await keepEveryCopy(app);
+
+    expect((await getSyncPage(user)).inspections).toHaveLength(2);
+  });
+
   it('retains an inspection whose photo is not uploaded', async ({ app, user }) => {
     const item = await saveInspection(app);
     const photoId = await app.takePhoto(item);
