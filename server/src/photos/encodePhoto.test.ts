@@ -1,6 +1,9 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+
 import { THUMBNAIL } from '@doorsill/domain';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { encodePhoto } from './encodePhoto';
 import { createImage } from './testing/photoRequests';
@@ -29,6 +32,20 @@ describe('encodePhoto', () => {
     const { full } = await encodePhoto(await createImage().ensureAlpha(0).png().toBuffer());
 
     expect(new Set(await sharp(full).raw().toBuffer())).toEqual(new Set([255]));
+  });
+
+  it('lets a response be compressed ahead of the queued photos', async () => {
+    const jpeg = await createImage(2000, 1500).jpeg().toBuffer();
+    let encodedCount = 0;
+    const encodings = Array.from({ length: 20 }, () =>
+      encodePhoto(jpeg).then(() => (encodedCount += 1))
+    );
+    onTestFinished(() => Promise.all(encodings));
+    await Promise.race(encodings);
+
+    await promisify(gzip)('response');
+
+    expect(encodedCount).toBeLessThan(15);
   });
 
   it('rejects an image of more than 120 megapixels from its header', async () => {

@@ -1,4 +1,5 @@
 import { THUMBNAIL } from '@doorsill/domain';
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
 import { ApiError } from '../http/apiError';
@@ -9,6 +10,10 @@ export const FULL_JPEG_QUALITY = 85;
 const SIGNATURE_BYTE_COUNT = 12;
 // The leading bytes of JPEG, PNG and WebP, in hexadecimal.
 const SUPPORTED_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
+
+// sharp shares Node's four worker threads with compression, file access and DNS. One stays free,
+// so that other requests do not wait for the queued photos.
+const encodingQueue = pLimit(3);
 
 function throwInvalidImage(cause: Error): never {
   throw new ApiError('invalid_image', `file cannot be decoded: ${cause.message.split('\n')[0]}`);
@@ -40,12 +45,13 @@ function decodeImage(file: Buffer): Sharp {
 export async function encodePhoto(file: Buffer): Promise<PhotoImages> {
   await validateImage(file);
   const { maxEdgePixels, jpegQuality } = THUMBNAIL;
+  const fullImage = decodeImage(file).jpeg({ quality: FULL_JPEG_QUALITY });
+  const thumbnailImage = decodeImage(file)
+    .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: jpegQuality });
   const [full, thumbnail] = await Promise.all([
-    decodeImage(file).jpeg({ quality: FULL_JPEG_QUALITY }).toBuffer(),
-    decodeImage(file)
-      .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality: jpegQuality })
-      .toBuffer(),
+    encodingQueue(() => fullImage.toBuffer()),
+    encodingQueue(() => thumbnailImage.toBuffer()),
   ]).catch(throwInvalidImage);
   return { full, thumbnail };
 }
