@@ -85,6 +85,14 @@ it('completes a running request before it closes', async () => {
   expect(response.status).toBe(204);
 });
 
+it('keeps an idle connection open for 65 seconds', async () => {
+  const server = await startServerForTest();
+
+  const response = await getHealth(server).agent(new Agent({ keepAlive: true }));
+
+  expect(response.get('Keep-Alive')).toBe('timeout=65');
+});
+
 it('serves no further request on a keep-alive connection that was busy at closing', async () => {
   let closing;
   function closeServer(_request, _response, next) {

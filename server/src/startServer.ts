@@ -11,6 +11,9 @@ import { createDependencies, type Dependencies, type DependencyOptions } from '.
 import { listenOnPort } from './http/listen';
 import { createWorkerOptions } from './jobs/workerOptions';
 
+// Above a proxy's usual 60 seconds, so that it never reuses a connection that the server is closing.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
 interface ServerOptions extends DependencyOptions {
   /** Runs before the app. */
   middleware?: RequestHandler[];
@@ -42,7 +45,8 @@ export async function startServer({
   await migrateDatabase(database);
   await mkdir(config.photoDirectory, { recursive: true });
 
-  const httpServer = createServer(express().use(...middleware, createApp(dependencies)));
+  const app = express().use(...middleware, createApp(dependencies));
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   closeConnectionsOnShutdown(httpServer);
   const port = await listenOnPort(httpServer, config.port);
   const worker = await run(createWorkerOptions(dependencies));
