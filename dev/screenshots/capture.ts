@@ -5,7 +5,7 @@ import type { Page } from 'playwright-core';
 export const OUTPUT_DIRECTORY = fileURLToPath(new URL('output', import.meta.url).href);
 
 const TRANSITION_DURATION_MS = 600;
-const LAYOUT_DURATION_MS = 250;
+const LAYOUT_DURATION_MS = 400;
 const HIDE_FOCUS_RING = '* { outline: none !important }';
 
 const PHONES = [

@@ -1,11 +1,28 @@
+import type { Route } from 'playwright-core';
+
 import { openPreviewPage, type PreviewPage } from '../browser/previewPage';
 import type { PreviewStack } from '../browser/previewStack';
+import { createDeferred } from '../testing/deferred';
 import { capturePage } from './capture';
 
 const EMAIL = 'alex@example.com';
 const LONG_PROPERTY_NAME =
   'The Old Coach House and Gardener’s Cottage at Wolstenholme-on-the-Marsh, Flat 2B';
 const LONG_TENANT_NAME = 'Zoë Featherstonehaugh-O’Brien de la Cruz Montgomery';
+
+async function captureFirstSync({ page, signIn, waitForText }: PreviewPage) {
+  const heldRoute = createDeferred<Route>();
+  await page.route('**/sync?*', heldRoute.resolve);
+  await signIn(EMAIL);
+  const route = await heldRoute.promise;
+  await capturePage(page, 'leases-loading');
+  await page.route('**/sync?*', (nextRoute) => nextRoute.fulfill({ status: 503 }));
+  await route.fulfill({ status: 503 });
+  await waitForText("Doorsill isn't responding");
+  await capturePage(page, 'leases-error');
+  await page.unrouteAll();
+  await page.reload();
+}
 
 async function createAndFinaliseLease({ fillField, pressButton }: PreviewPage) {
   await pressButton('Create lease');
@@ -78,10 +95,10 @@ async function captureConflict(preview: PreviewPage, stack: PreviewStack) {
   await capturePage(page, 'rejections');
 }
 
-/** Captures purchases, long names, being offline and a sync conflict. */
+/** Captures loading, a server error, purchases, long names, being offline and a sync conflict. */
 export async function captureExceptionalStates(stack: PreviewStack): Promise<void> {
   const preview = await openPreviewPage(stack);
-  await preview.signIn(EMAIL);
+  await captureFirstSync(preview);
   await createAndFinaliseLease(preview);
   await capturePurchase(preview);
   await captureConflict(preview, stack);

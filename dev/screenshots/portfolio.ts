@@ -7,11 +7,18 @@ import { captureMails, capturePhotoPage, capturePrintedDocument } from './docume
 async function captureLeases({ page, pressButton, waitForText }: PreviewPage) {
   await waitForText('Elm House');
   await capturePage(page, 'leases');
+  await page.getByRole('button', { name: 'Call tenant' }).first().click();
+  await capturePage(page, 'leases-call');
+  await page.keyboard.press('Escape');
   await page.getByRole('searchbox').fill('zoe');
   await capturePage(page, 'leases-no-results');
   await pressButton('Show all leases');
   await pressButton(/Maya Okafor/);
   await capturePage(page, 'lease-detail');
+  await pressButton('Email');
+  await waitForText('Lease only');
+  await capturePage(page, 'lease-attachments');
+  await page.keyboard.press('Escape');
   await pressButton('More actions');
   await capturePage(page, 'lease-menu');
   await pressButton('Delete');

@@ -83,6 +83,18 @@ describe('Delete', () => {
     expect((await getSyncPage(account)).leases).toEqual([]);
   });
 
+  it('asks again if another phone finalised the draft while the prompt was open', async () => {
+    const { account, lease } = await openDraft();
+    await pressMenuItem('Delete');
+    await screen.findByText('Delete this draft?');
+    await account.api.post(`/leases/${lease.id}/finalise`).expect(200);
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText(/The credit is not returned/)).toBeOnTheScreen();
+    expect((await getSyncPage(account)).leases).toHaveLength(1);
+  });
+
   it('shows "You\'re offline" without a connection', async () => {
     const { phone } = await openDraft();
     phone.setConnected(false);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton, typeText } from '../support/actions';
 import { openApp, renderApp } from '../support/app';
-import { createEmail, getSignInCode, listMails } from '../support/backend';
+import { createEmail, getSignInCode, listMails, rejectRecipient } from '../support/backend';
 import { advanceTime } from '../support/clock';
 
 async function submitEmail(email) {
@@ -60,6 +60,16 @@ describe('signing in', () => {
     expect(screen.getByRole('alert', { name: /email address/ })).toBeOnTheScreen();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example');
     expect(phone.network.requestLines).toEqual([]);
+  });
+
+  it('shows an error under an email that the SMTP server rejects', async () => {
+    const email = createEmail();
+    await rejectRecipient(email);
+    await renderApp();
+
+    await submitEmail(email);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/can't send mail to this address/);
   });
 
   it('shows an error under a wrong code', async () => {

@@ -35,6 +35,11 @@ export function grantCredits(account: TestUser, creditCount: number) {
   return callControl('grantCredits', account.id, creditCount);
 }
 
+/** Makes the SMTP server answer `recipient` with 550. */
+export function rejectRecipient(recipient: string) {
+  return callControl('rejectRecipient', recipient);
+}
+
 export function listMails(recipient: string) {
   return callControl('listMails', recipient);
 }

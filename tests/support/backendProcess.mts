@@ -22,6 +22,7 @@ const controls = {
     return user;
   },
   grantCredits: (id: string, creditCount: number) => grantCredits(server, { id }, creditCount),
+  rejectRecipient: (email: string) => void server.inbox.rejectedRecipients.add(email),
   listMails: server.inbox.listMails,
   getSignInCode: server.inbox.getSignInCode,
   sendReminders: () => sendReminders(server),

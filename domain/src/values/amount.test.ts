@@ -5,7 +5,7 @@ import { amountSchema, formatAmount, formatShortAmount, hasExcessDecimals } from
 describe('amountSchema', () => {
   it.each([
     [1250.5, 'Expected a decimal string such as "1250.50"'],
-    ['-1', 'Amount can’t be negative'],
+    ['-1', "Amount can't be negative"],
     ['1,250', 'Enter an amount such as 1250.50'],
     ['9'.repeat(30), 'Use at most 12 digits before the decimals'],
   ])('rejects %j with "%s"', (amount, expectedMessage) => {

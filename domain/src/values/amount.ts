@@ -6,7 +6,7 @@ import { getDecimalCount } from './currency';
 /** A sum of money as a decimal string, such as `1250.50`. */
 export type Amount = string;
 
-export const NEGATIVE_AMOUNT_MESSAGE = 'Amount can’t be negative';
+export const NEGATIVE_AMOUNT_MESSAGE = "Amount can't be negative";
 
 export const amountSchema = z
   .string('Expected a decimal string such as "1250.50"')

@@ -48,8 +48,8 @@ describe('parseAmountInput', () => {
   });
 
   it.each([
-    ['-5', 'USD', 'Amount can’t be negative'],
-    ['$−5', 'USD', 'Amount can’t be negative'],
+    ['-5', 'USD', "Amount can't be negative"],
+    ['$−5', 'USD', "Amount can't be negative"],
     ['free', 'USD', 'Enter an amount such as 1,250.50'],
     ['.', 'USD', 'Enter an amount such as 1,250.50'],
     ['1.2.3', 'USD', 'Enter an amount such as 1,250.50'],

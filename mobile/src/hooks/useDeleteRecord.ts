@@ -1,5 +1,6 @@
 import type { RecordType } from '@doorsill/domain';
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 
 import { useSession } from '../contexts/runtimeContexts';
 import { useShowToast } from '../contexts/ToastProvider';
@@ -14,12 +15,18 @@ export function useDeleteRecord(type: RecordType, id: string, onDeleted?: () => 
   const navigation = useNavigation();
   const showToast = useShowToast();
 
-  return async function deleteRecord(): Promise<void> {
+  async function loadPrompt() {
     await records.prepareDeletion(type, id);
+    return DELETION_PROMPTS[type](recordStore.getState(), id);
+  }
+
+  return async function deleteRecord(): Promise<void> {
+    const prompt = await loadPrompt();
     // The user may have left the screen during the sync.
     if (!navigation.isFocused()) return;
-    const prompt = DELETION_PROMPTS[type](recordStore.getState(), id);
     if (!(await askConfirmation({ ...prompt, isDestructive: true }))) return;
+    // Another phone may have finalised the lease or added photos while the prompt was open.
+    if (!isEqual(prompt, await loadPrompt())) return deleteRecord();
     await records.deleteRecord(type, id);
     onDeleted?.();
     if (navigation.isFocused()) navigation.goBack();

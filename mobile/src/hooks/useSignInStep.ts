@@ -2,8 +2,14 @@ import { useState } from 'react';
 import type { z } from 'zod';
 
 import { getErrorMessage, type Message } from '../services/errorMessages';
-import { getErrorCode } from '../services/errors';
+import { getErrorCode, getPermanentError } from '../services/errors';
 import { useAction } from './useAction';
+
+/** Returns the message for the field if the server rejected the code or the email address. */
+function getRejectedValueMessage(error: unknown): string | undefined {
+  if (getErrorCode(error) === 'invalid_code') return getErrorMessage(error).title;
+  return getPermanentError(error)?.fieldErrors?.email;
+}
 
 /** Holds the state of a sign-in step: one field, which `sendValue` sends to the server. */
 export function useSignInStep(
@@ -23,9 +29,9 @@ export function useSignInStep(
     try {
       await sendValue(data);
     } catch (requestError) {
-      const message = getErrorMessage(requestError);
-      if (getErrorCode(requestError) === 'invalid_code') setFieldError(message.title);
-      else setFailure(message);
+      const rejectionMessage = getRejectedValueMessage(requestError);
+      if (rejectionMessage) setFieldError(rejectionMessage);
+      else setFailure(getErrorMessage(requestError));
     }
   });
 

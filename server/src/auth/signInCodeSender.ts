@@ -14,7 +14,7 @@ const EMAIL_LIMITS = [
 function convertMailError(error: unknown, email: string): ApiError {
   if (isRecipientRejected(error)) {
     return new ApiError('validation_failed', `The SMTP server rejected email ${email}`, {
-      fieldErrors: { email: 'We can’t send mail to this address. Check the spelling' },
+      fieldErrors: { email: "We can't send mail to this address. Check the spelling" },
     });
   }
   return new ApiError('mail_unavailable', 'The SMTP server did not accept the mail');

@@ -128,7 +128,7 @@ it('names the value of a field that fails a cross-field check', async () => {
 it('reports the first message of a field that has several', async () => {
   const response = await putRecord(user, 'leases', buildLease({ rentAmount: '-1' }));
 
-  expect(response.body.fieldErrors).toEqual({ rentAmount: 'Amount can’t be negative' });
+  expect(response.body.fieldErrors).toEqual({ rentAmount: "Amount can't be negative" });
 });
 
 it('truncates a long value in the message', async () => {

@@ -31,8 +31,8 @@ export function Button(props: ButtonProps) {
     <Touchable
       aria-label={label}
       className={clsx(
-        'items-center justify-center rounded-full py-2',
-        isCompact ? 'min-h-11 px-4' : 'min-h-[52px] px-4 min-[380px]:px-5',
+        'max-w-full items-center justify-center rounded-full py-2',
+        isCompact ? 'min-h-11 px-3 min-[380px]:px-4' : 'min-h-[52px] px-4 min-[380px]:px-5',
         backgroundClass,
         className
       )}
@@ -41,7 +41,10 @@ export function Button(props: ButtonProps) {
         <>
           {/* The hidden label keeps the width constant while the spinner shows. */}
           <View
-            className={clsx('max-w-full flex-row items-center gap-2', showsSpinner && 'opacity-0')}>
+            className={clsx(
+              'max-w-full flex-row items-center gap-1.5',
+              showsSpinner && 'opacity-0'
+            )}>
             {icon && <Icon name={icon} color={color} />}
             <Text
               variant={isCompact ? 'body' : 'subheading'}

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../hooks/useScreenSize';
 import type { Message } from '../../services/errorMessages';
 import { IconCircle, type IconCircleProps } from './IconCircle';
 import { Text } from './Text';

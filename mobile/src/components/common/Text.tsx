@@ -6,13 +6,14 @@ import type { FontWeight } from '../../theme/fontFamilies';
 
 export const MAX_FONT_SCALE = 2;
 
+// As on both platforms, large type scales less. Otherwise one word is wider than a small phone.
 const VARIANTS = {
-  title: { sizeClass: 'text-title', defaultWeight: 'bold' },
-  heading: { sizeClass: 'text-heading', defaultWeight: 'semibold' },
-  subheading: { sizeClass: 'text-subheading', defaultWeight: 'semibold' },
-  body: { sizeClass: 'text-body', defaultWeight: 'regular' },
-  label: { sizeClass: 'text-label', defaultWeight: 'medium' },
-  caption: { sizeClass: 'text-caption', defaultWeight: 'regular' },
+  title: { sizeClass: 'text-title', defaultWeight: 'bold', maxScale: 1.3 },
+  heading: { sizeClass: 'text-heading', defaultWeight: 'semibold', maxScale: 1.5 },
+  subheading: { sizeClass: 'text-subheading', defaultWeight: 'semibold', maxScale: 1.75 },
+  body: { sizeClass: 'text-body', defaultWeight: 'regular', maxScale: MAX_FONT_SCALE },
+  label: { sizeClass: 'text-label', defaultWeight: 'medium', maxScale: MAX_FONT_SCALE },
+  caption: { sizeClass: 'text-caption', defaultWeight: 'regular', maxScale: MAX_FONT_SCALE },
 } as const;
 
 const WEIGHT_CLASSES: Record<FontWeight, string> = {
@@ -35,11 +36,10 @@ export function Text({
   className,
   ...props
 }: TextProps) {
-  const { sizeClass, defaultWeight } = VARIANTS[variant];
+  const { sizeClass, defaultWeight, maxScale } = VARIANTS[variant];
   return (
     <NativeText
-      // At twice its size, a one-word title is wider than a small phone.
-      maxFontSizeMultiplier={variant === 'title' ? 1.5 : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxScale}
       className={clsx(
         sizeClass,
         WEIGHT_CLASSES[weight ?? defaultWeight],

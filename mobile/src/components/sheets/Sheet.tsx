@@ -14,6 +14,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRuntime } from '../../contexts/runtimeContexts';
+import { useCanFixFooter } from '../../hooks/useScreenSize';
 import { Text } from '../common/Text';
 
 const DISMISS_DRAG_DISTANCE = 80;
@@ -37,6 +38,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
   const { title, onClose, footer, isScrollable = true, children } = props;
   const { deviceEvents } = useRuntime().services;
   const insets = useSafeAreaInsets();
+  const isFooterFixed = useCanFixFooter() || !isScrollable;
 
   useEffect(() => deviceEvents.addBackButtonListener(() => onClose()), [deviceEvents, onClose]);
 
@@ -87,11 +89,12 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
                   alwaysBounceVertical={false}
                   contentContainerClassName="gap-3 px-5 pb-1">
                   {children}
+                  {!isFooterFixed && footer}
                 </ScrollView>
               ) : (
                 children
               )}
-              {!!footer && <View className="gap-3 px-5 pt-3">{footer}</View>}
+              {isFooterFixed && !!footer && <View className="gap-3 px-5 pt-3">{footer}</View>}
             </View>
           </Animated.View>
         </Animated.View>

@@ -12,7 +12,7 @@ import { EMAIL_INPUT_PROPS, TextField } from '../../components/forms/TextField';
 import { BrandHeader } from '../../components/layout/BrandHeader';
 import { ScrollArea } from '../../components/layout/ScrollArea';
 import { useRuntime } from '../../contexts/runtimeContexts';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../hooks/useScreenSize';
 import { useSignInStep } from '../../hooks/useSignInStep';
 import type { ScreenProps } from '../../navigation/routes';
 
