@@ -20,11 +20,15 @@ function createCodedError(code) {
   return Object.assign(new Error(code), { code });
 }
 
+function renderPdf(html) {
+  return { ...writeCacheFile(html), base64: btoa(html) };
+}
+
 beforeEach(() => {
   clearFileSystem();
   getLocales.mockReturnValue([{ regionCode: 'GB' }]);
   printAsync.mockReset();
-  printToFileAsync.mockReset().mockImplementation(async ({ html }) => writeCacheFile(html));
+  printToFileAsync.mockReset().mockImplementation(async ({ html }) => renderPdf(html));
 });
 
 describe('createPdf', () => {
@@ -32,6 +36,15 @@ describe('createPdf', () => {
     const uri = await printer.createPdf(document);
 
     expect(new File(uri).name).toBe(document.fileName);
+  });
+
+  it('writes the PDF when the output file of expo-print is not accessible', async () => {
+    const base64 = btoa(document.html);
+    printToFileAsync.mockResolvedValue({ uri: 'file:///host/cache/Print/output.pdf', base64 });
+
+    const uri = await printer.createPdf(document);
+
+    expect(readFileText(uri)).toBe(document.html);
   });
 
   it('does not overwrite an earlier PDF with the same name', async () => {
@@ -68,7 +81,7 @@ describe('createPdf', () => {
       events.push('start');
       await new Promise(setImmediate);
       events.push('end');
-      return writeCacheFile(html);
+      return renderPdf(html);
     });
 
     await Promise.all([printer.createPdf(document), printer.printDocument(document)]);

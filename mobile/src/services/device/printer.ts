@@ -5,7 +5,7 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import pLimit from 'p-limit';
 
 import { getPaperSize, PAGE_MARGIN_POINTS, PAPER_DIMENSIONS } from '../../documents/paper';
-import { deleteIfExists, moveTemporaryFile } from './files';
+import { deleteIfExists } from './files';
 import type { HtmlDocument, Printer } from './types';
 
 // Only iOS reads these. Android takes its margins from the document's @page rule.
@@ -24,16 +24,21 @@ function getPdfDirectory(): Directory {
 }
 
 async function writePdf({ fileName, html }: HtmlDocument): Promise<string> {
-  const { uri } = await printToFileAsync({
+  const { uri, base64 } = await printToFileAsync({
     html,
+    // In Expo Go on Android, `uri` is outside the directories that the app may read or move from.
+    base64: true,
     ...PAPER_DIMENSIONS[getPaperSize(getLocales()[0].regionCode)],
     margins: MARGINS,
     // Android otherwise scales the PDF's text by the phone's font size setting.
     textZoom: 100,
   });
+  deleteIfExists(new File(uri));
+  if (!base64) throw new Error(`printToFileAsync returned no base64 data for ${fileName}`);
   // Each PDF has its own directory: another app may still be reading one with the same fileName.
   const pdfFile = new File(getPdfDirectory(), randomUUID(), fileName);
-  await moveTemporaryFile(new File(uri), pdfFile);
+  pdfFile.create({ intermediates: true });
+  pdfFile.write(base64, { encoding: 'base64' });
   return pdfFile.uri;
 }
 
