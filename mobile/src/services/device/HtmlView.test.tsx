@@ -37,11 +37,14 @@ describe('HtmlView', () => {
     expect(onOpenLink).toHaveBeenCalledWith(PHOTO_URL);
   });
 
-  it('remounts the WebView after its content process terminates', () => {
-    const terminatedWebView = getWebView();
+  it.each(['contentProcessDidTerminate', 'renderProcessGone'])(
+    'remounts the WebView after %s',
+    (eventName) => {
+      const terminatedWebView = getWebView();
 
-    fireEvent(terminatedWebView, 'contentProcessDidTerminate');
+      fireEvent(terminatedWebView, eventName);
 
-    expect(getWebView()).not.toBe(terminatedWebView);
-  });
+      expect(getWebView()).not.toBe(terminatedWebView);
+    }
+  );
 });

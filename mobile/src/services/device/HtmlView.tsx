@@ -7,8 +7,9 @@ import type { HtmlViewProps } from './types';
 const DOCUMENT_URL = 'about:blank';
 
 export function HtmlView({ html, accessibilityLabel, onOpenLink }: HtmlViewProps) {
-  // iOS can terminate the content process of a background app, which leaves the view blank.
+  // Both platforms can terminate a background app's web process, which leaves the view blank.
   const [terminationCount, setTerminationCount] = useState(0);
+  const remountWebView = () => setTerminationCount(terminationCount + 1);
 
   function handleLoadRequest({ url }: { url: string }): boolean {
     if (url === DOCUMENT_URL) return true;
@@ -26,7 +27,8 @@ export function HtmlView({ html, accessibilityLabel, onOpenLink }: HtmlViewProps
       allowsLinkPreview={false}
       dataDetectorTypes={['none']}
       onShouldStartLoadWithRequest={handleLoadRequest}
-      onContentProcessDidTerminate={() => setTerminationCount(terminationCount + 1)}
+      onContentProcessDidTerminate={remountWebView}
+      onRenderProcessGone={remountWebView}
     />
   );
 }
