@@ -76,7 +76,7 @@ export function AddSpacesSheet({ existingLabels, onClose }: AddSpacesSheetProps)
           disabled={count === 1}
           onPress={() => setCount(count - 1)}
         />
-        <Text variant="heading" aria-live="polite" className="min-w-11 text-center">
+        <Text variant="heading" accessibilityLiveRegion="polite" className="min-w-11 text-center">
           ×{count}
         </Text>
         <IconButton

@@ -82,7 +82,10 @@ export function DateSheet({ title, selectedDate, onClose }: DateSheetProps) {
         <View className="flex-row items-center">
           {renderStepButton('Previous year', 'play-back-outline', -12)}
           {renderStepButton('Previous month', 'chevron-back', -1)}
-          <Text variant="subheading" aria-live="polite" className="flex-1 text-center">
+          <Text
+            variant="subheading"
+            accessibilityLiveRegion="polite"
+            className="flex-1 text-center">
             {formatMonth(visibleDate)}
           </Text>
           {renderStepButton('Next month', 'chevron-forward', 1)}

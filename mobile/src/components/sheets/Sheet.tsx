@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -42,14 +42,20 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
 
   useEffect(() => deviceEvents.addBackButtonListener(() => onClose()), [deviceEvents, onClose]);
 
+  // Screen readers announce a native modal, but not a view.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
+      // The offset is always reset, because a busy sheet ignores onClose.
+      dragOffset.set(withTiming(0));
       if (translationY > DISMISS_DRAG_DISTANCE) onClose();
-      else dragOffset.set(withTiming(0));
     });
 
   return (
@@ -78,7 +84,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
               <GestureDetector gesture={dragGesture}>
                 <View collapsable={false} className="gap-3 px-5 py-3">
                   <View className="h-1 w-11 self-center rounded-full bg-border" />
-                  <Text variant="heading" role="heading" aria-live="polite">
+                  <Text variant="heading" role="heading">
                     {title}
                   </Text>
                 </View>
