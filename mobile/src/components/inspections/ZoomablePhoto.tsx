@@ -7,9 +7,21 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 const MAX_SCALE = 5;
 const SWIPE_DISTANCE = 60;
+// expo-image decodes a photo at the size of its view, so a larger view keeps detail for zooming.
+// `allowDownscaling={false}` would exceed Android's bitmap size limit for a 50-megapixel photo.
+const LAYOUT_SCALE = 2;
+
+const styles = StyleSheet.create({
+  photo: {
+    position: 'absolute',
+    width: `${100 * LAYOUT_SCALE}%`,
+    height: `${100 * LAYOUT_SCALE}%`,
+  },
+});
 
 interface ZoomablePhotoProps {
   label: string;
@@ -28,22 +40,22 @@ export function ZoomablePhoto({ label, uri, thumbnailUri, onSwipe }: ZoomablePho
     transform: [
       { translateX: offsetX.get() },
       { translateY: offsetY.get() },
-      { scale: scale.get() },
+      { scale: scale.get() / LAYOUT_SCALE },
     ],
   }));
 
   function centreIfUnzoomed(): void {
+    'worklet';
     if (scale.get() > 1) return;
     offsetX.set(withTiming(0));
     offsetY.set(withTiming(0));
   }
 
+  // The callbacks run on the UI thread. On the JS thread, `get` can miss the preceding `set`.
   const pinch = Gesture.Pinch()
-    .runOnJS(true)
     .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))
     .onEnd(centreIfUnzoomed);
   const pan = Gesture.Pan()
-    .runOnJS(true)
     .maxPointers(1)
     .onChange(({ changeX, changeY }) => {
       offsetX.set(offsetX.get() + changeX);
@@ -52,13 +64,13 @@ export function ZoomablePhoto({ label, uri, thumbnailUri, onSwipe }: ZoomablePho
     .onEnd(({ translationX }) => {
       centreIfUnzoomed();
       if (scale.get() === 1 && Math.abs(translationX) > SWIPE_DISTANCE)
-        onSwipe(-Math.sign(translationX));
+        scheduleOnRN(onSwipe, -Math.sign(translationX));
     });
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan)}>
-      <View collapsable={false} className="flex-1 overflow-hidden">
-        <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
+      <View collapsable={false} className="flex-1 items-center justify-center overflow-hidden">
+        <Animated.View style={[styles.photo, zoomStyle]}>
           <Image
             accessible
             accessibilityLabel={label}
