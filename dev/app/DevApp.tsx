@@ -1,8 +1,10 @@
+// On a phone, this defines window.location as the address of Metro.
+import '@expo/metro-runtime';
+
 import { App } from '@doorsill/mobile/src/App';
 import type { Product } from '@doorsill/mobile/src/services/credits/billing';
 import { createDeviceServices } from '@doorsill/mobile/src/services/device/deviceServices';
 import type { Services } from '@doorsill/mobile/src/services/services';
-import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { type CheckoutChoice, createFakeAppStore } from '../fakes/fakeAppStore';
@@ -13,11 +15,8 @@ const PENDING_PAYMENT_DURATION_MS = 10_000;
 
 const isBrowserPreview = Platform.OS === 'web';
 // The API runs on the same host as Metro.
-const metroHost = isBrowserPreview
-  ? window.location.hostname
-  : Constants.expoConfig?.hostUri?.split(':')[0];
 const deviceServices = createDeviceServices(
-  `http://${metroHost}:${process.env.EXPO_PUBLIC_API_PORT}`
+  `http://${window.location.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`
 );
 
 async function openCheckout(product: Product): Promise<CheckoutChoice> {
