@@ -69,7 +69,13 @@ export default defineConfig(
     files: ['**/*.{js,cjs,mjs}'],
     languageOptions: { globals: globals.node },
   },
-  { name: 'jest', files: TEST_FILES, languageOptions: { globals: globals.jest } },
+  {
+    name: 'tests',
+    files: TEST_FILES,
+    languageOptions: { globals: globals.jest },
+    // Vitest reads a fixture's dependencies from its parameter's pattern, which can be empty.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   {
     name: 'typescript',
     files: ['**/*.{ts,mts,tsx}'],

@@ -31,7 +31,6 @@ export async function openApp(user: TestUser): Promise<TestApp> {
 
 /** `user` is a new account, whose requests act as another phone's. `app` is signed in to it. */
 export const it = test.extend<{ user: TestUser; app: TestApp }>({
-  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from it.
   user: async ({}, provide) => provide(await createTestUser(server)),
   app: async ({ user }, provide) => provide(await openApp(user)),
 });
