@@ -2,7 +2,8 @@ import { availableParallelism } from 'node:os';
 
 import { defineConfig } from 'vitest/config';
 
-const globalSetup = 'server/src/testing/globalSetup.ts';
+const DATABASE_SETUP = 'server/src/testing/globalSetup.ts';
+const CHROMIUM_SETUP = 'dev/browser/globalSetup.ts';
 
 // Vitest runs *.test.ts in Node. Jest runs *.test.tsx, the tests that need React Native.
 export default defineConfig({
@@ -11,14 +12,26 @@ export default defineConfig({
     hookTimeout: 60_000,
     // Vitest's default leaves one of two cores idle.
     maxWorkers: Math.min(availableParallelism(), 4),
-    // Without isolation a worker imports each module once. Only the last project has module state.
+    // Without isolation a worker imports each module once. Only the app's tests have module state.
     projects: [
+      {
+        extends: true,
+        test: {
+          name: 'app',
+          include: ['{mobile,dev}/**/*.test.ts'],
+          globalSetup: [CHROMIUM_SETUP, DATABASE_SETUP],
+        },
+      },
       { extends: true, test: { name: 'domain', include: ['domain/**/*.test.ts'], isolate: false } },
       {
         extends: true,
-        test: { name: 'server', include: ['server/**/*.test.ts'], isolate: false, globalSetup },
+        test: {
+          name: 'server',
+          include: ['server/**/*.test.ts'],
+          isolate: false,
+          globalSetup: DATABASE_SETUP,
+        },
       },
-      { extends: true, test: { name: 'app', include: ['{mobile,dev}/**/*.test.ts'], globalSetup } },
     ],
   },
 });

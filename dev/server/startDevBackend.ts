@@ -6,6 +6,7 @@ import cors from 'cors';
 
 import { seedDemoAccount } from '../demo/seedDemoAccount';
 import { fakeReceiptVerifier } from '../fakes/fakeReceiptVerifier';
+import { createCleanupStack } from './cleanupStack';
 import { type InboxOptions, startInbox } from './inbox';
 
 interface DevBackendOptions extends InboxOptions {
@@ -31,19 +32,15 @@ export async function startDevBackend(options: DevBackendOptions) {
   const logger = createLogger();
   logger.level = 'warn';
 
-  const startedServers: { close(): Promise<void> }[] = [];
-  async function close() {
-    while (startedServers.length > 0) await startedServers.pop()?.close();
-  }
-
+  const { addCleanup, runCleanups: close } = createCleanupStack();
   try {
     const inbox = await startInbox(options);
-    startedServers.push(inbox);
+    addCleanup(inbox.close);
     const receiptVerifiers = { ios: fakeReceiptVerifier, android: fakeReceiptVerifier };
     // A browser hides the response headers that are not listed here.
     const middleware = [cors({ exposedHeaders: 'Retry-After' })];
     const server = await startServer({ config, logger, receiptVerifiers, middleware });
-    startedServers.push(server);
+    addCleanup(server.close);
     await seedDemoAccount(server.dependencies.database, apiUrl);
     await sendReminders(server.dependencies);
     return { apiUrl, inboxUrl: inbox.url, waitForSignInCode: inbox.waitForSignInCode, close };

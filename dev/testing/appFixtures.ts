@@ -25,7 +25,7 @@ export async function openApp(user: TestUser): Promise<TestApp> {
     await app.runtime.stopRuntime();
     await phone.close();
   });
-  await app.sync();
+  await app.syncRecords();
   return app;
 }
 

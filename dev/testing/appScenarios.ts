@@ -18,7 +18,7 @@ export async function saveDraft(app: TestApp, overrides: Partial<LeaseFields> = 
 
 export async function saveSyncedDraft(app: TestApp, overrides: Partial<LeaseFields> = {}) {
   const draft = await saveDraft(app, overrides);
-  await app.sync();
+  await app.syncRecords();
   return draft;
 }
 
@@ -33,7 +33,7 @@ export async function saveInspection(app: TestApp, overrides: Partial<Inspection
 /** Syncs, and waits until every full-size file has been uploaded and deleted. */
 export async function syncPhotos(app: TestApp): Promise<void> {
   const { photoStore, recordStore } = app.session;
-  await app.sync();
+  await app.syncRecords();
   await waitUntil(() => photoStore.getState().fullSizeIds.size === 0);
   await recordStore.waitForWrites();
 }

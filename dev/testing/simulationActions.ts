@@ -155,9 +155,9 @@ const dropRequest: Action = (app, { pickElement }) =>
 const dropResponse: Action = (app, { pickElement }) =>
   app.phone.network.dropResponse(pickElement(FAULT_PREFIXES) ?? '');
 
-const syncApp: Action = (app) => app.sync();
+const syncApp: Action = (app) => app.syncRecords();
 
-const restartApp: Action = (app) => app.restart().then(app.sync);
+const restartApp: Action = (app) => app.restartRuntime().then(app.sync);
 
 /** An action that is listed several times is picked more often. */
 export const SIMULATION_ACTIONS: readonly Action[] = [

@@ -61,7 +61,7 @@ export async function startTestApp(phone: TestPhone) {
   }
 
   /** Does not wait for the launch's sync. */
-  async function restart(): Promise<void> {
+  async function restartRuntime(): Promise<void> {
     await runtime.stopRuntime();
     runtime = await startRuntime(phone.services);
   }
@@ -80,8 +80,8 @@ export async function startTestApp(phone: TestPhone) {
     createRecord,
     editRecord,
     takePhoto,
-    restart,
-    sync: () => getSession().sync.syncNow(),
+    restartRuntime,
+    syncRecords: () => getSession().sync.syncNow(),
     keepCopy: (id: string) => getSession().rejections.keepLocalCopy(getRejection(id)),
     discardCopy: (id: string) => getSession().rejections.discardLocalCopy(getRejection(id)),
     listPhotoFiles: (variant: PhotoVariant) => getSession().photoFiles.listPhotoIds(variant),

@@ -3,8 +3,7 @@ import { EventEmitter } from 'node:events';
 import type { DeviceEvents } from '@doorsill/mobile/src/services/device/types';
 
 export function createTestDeviceEvents() {
-  // Each mounted lease card has a foreground listener.
-  const emitter = new EventEmitter().setMaxListeners(Infinity);
+  const emitter = new EventEmitter();
   let isConnected = true;
 
   function addListener(eventName: string, listener: (isConnected: boolean) => void): () => void {
