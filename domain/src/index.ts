@@ -27,4 +27,6 @@ export * from './values/calendarDate';
 export * from './values/contact';
 export * from './values/currency';
 export * from './values/offsetTimestamp';
+export * from './values/phrases';
+export * from './values/searchText';
 export * from './values/text';

@@ -31,6 +31,19 @@ describe('a move-in', () => {
     expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Cracked tile.');
   });
 
+  it.each(['Next: Hall', 'Back'])(
+    'asks before "%s" drops a comment that is too long',
+    async (name) => {
+      await startMoveIn(['Kitchen', 'Hall']);
+      await typeText('Comment', 'a'.repeat(1001));
+
+      await pressButton(name);
+      await pressButton('Keep editing');
+
+      expect(screen.getByLabelText('Comment')).toHaveDisplayValue('a'.repeat(1001));
+    }
+  );
+
   it('leads to the spaces editor for a property without spaces', async () => {
     await startMoveIn([]);
 

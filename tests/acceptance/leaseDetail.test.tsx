@@ -33,16 +33,24 @@ it('shows the paragraphs of a term separately', async () => {
   expect(screen.getAllByText(/^(One cat|No dogs)\.$/)).toHaveLength(2);
 });
 
-it('terminates a finalised lease after saying that the credit is not returned', async () => {
-  const { account } = await openFinalisedLease();
-  await pressMenuItem('Terminate');
-  await screen.findByText(/The credit is not returned/);
+describe('Terminate', () => {
+  it('says that the credit is not returned', async () => {
+    await openFinalisedLease();
 
-  await pressButton('Terminate');
-  await syncApp();
+    await pressMenuItem('Terminate');
 
-  expect(screen.getByText('Terminated')).toBeOnTheScreen();
-  expect((await getSyncPage(account)).leases).toMatchObject([{ status: 'terminated' }]);
+    expect(screen.getByText(/The credit is not returned/)).toBeOnTheScreen();
+  });
+
+  it('changes the status once it is confirmed', async () => {
+    const { account } = await openFinalisedLease();
+    await pressMenuItem('Terminate');
+
+    await pressButton('Terminate');
+    await syncApp();
+
+    expect((await getSyncPage(account)).leases).toMatchObject([{ status: 'terminated' }]);
+  });
 });
 
 it('copies a finalised lease to a new draft', async () => {

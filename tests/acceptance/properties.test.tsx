@@ -85,10 +85,11 @@ describe('the spaces of a saved property', () => {
     expect(await saveSpaces(account)).toEqual([spaces[0], { ...spaces[1], label: 'Landing' }]);
   });
 
-  it('can be deleted', async () => {
+  it('are deleted after asking', async () => {
     const { account } = await editSpaces();
 
     await pressButton('Delete Kitchen');
+    await pressButton('Delete');
 
     expect(await saveSpaces(account)).toMatchObject([{ label: 'Hall', order: 0 }]);
   });

@@ -145,6 +145,17 @@ describe('the checkout', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
+  it('does not open again during a pending payment unless the user agrees', async () => {
+    const phone = await openPurchase();
+    phone.appStore.queuedChoices.push('Leave pending');
+    await buyPack();
+
+    await buyPack();
+
+    expect(await screen.findByText('A payment is still pending')).toBeOnTheScreen();
+    expect(phone.appStore.openedCheckouts).toHaveLength(1);
+  });
+
   it.each([
     ['Fail', 'Payment declined'],
     ['Leave pending', 'Payment pending'],

@@ -106,18 +106,27 @@ describe('emailing a report', () => {
   });
 });
 
-it("prints the previewed report, with another phone's thumbnail and its link", async () => {
-  const { phone, photoLinks } = await openInspectedLease();
-  await pressButton('Move-in');
-  const preview = await screen.findByLabelText('Report preview');
+describe('a printed report', () => {
+  async function printReport() {
+    const { phone, photoLinks } = await openInspectedLease();
+    await pressButton('Move-in');
+    await pressButton('Print');
+    return { photoLinks, document: await waitForCall(phone.printer.printedDocuments) };
+  }
 
-  await pressButton('Print');
+  it('has the same HTML as the preview', async () => {
+    const { document } = await printReport();
 
-  const document = await waitForCall(phone.printer.printedDocuments);
-  expect(document.html).toBe(preview.props.html);
-  expect(await readPdfPages(document)).toMatchObject([
-    { imageCount: 1, links: expect.arrayContaining([photoLinks.fullUrl]) },
-  ]);
+    expect(await screen.findByLabelText('Report preview')).toHaveProp('html', document.html);
+  });
+
+  it("has the linked thumbnail of another phone's photo", async () => {
+    const { document, photoLinks } = await printReport();
+
+    expect(await readPdfPages(document)).toMatchObject([
+      { imageCount: 1, links: expect.arrayContaining([photoLinks.fullUrl]) },
+    ]);
+  });
 });
 
 describe.each(['lease', 'report'])('offline, a %s', (documentName) => {

@@ -83,6 +83,14 @@ describe('the template editor', () => {
     expect(screen.getByLabelText('Text')).toHaveDisplayValue('One {tenantName}cat is allowed.');
   });
 
+  it('flags an unknown placeholder as it is typed', async () => {
+    await editFirstTerm();
+
+    await typeText('Text', '{tenantname} and {landlordName}');
+
+    expect(screen.getByText('Unknown placeholder {tenantname}')).toBeOnTheScreen();
+  });
+
   it('adds a term', async () => {
     const account = await editFirstTerm();
 

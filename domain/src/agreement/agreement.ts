@@ -3,10 +3,11 @@ import { formatAddress, type PropertySnapshot } from '../records/property';
 import type { TemplateFields, Term } from '../records/template';
 import { type Amount, formatAmount } from '../values/amount';
 import { formatLongDate } from '../values/calendarDate';
-import { formatList } from '../values/text';
+import { formatList } from '../values/phrases';
 import { DEFAULT_TEMPLATE } from './defaultTemplate';
 import {
   expandPlaceholders,
+  listUnknownPlaceholders,
   PLACEHOLDER_NAMES,
   type PlaceholderName,
   type PlaceholderValues,
@@ -89,15 +90,11 @@ export function buildAgreement(
 ): Agreement {
   const leaseProperty = getLeaseProperty(lease, property);
   const values = getPlaceholderValues(lease, leaseProperty);
-  const terms = expandTerms(getLeaseTerms(lease, template), values);
-  const unknownPlaceholders = terms
-    .flatMap(({ title, paragraphs }) => [...title, ...paragraphs.flat()])
-    .filter(({ kind }) => kind === 'unknown')
-    .map(({ text }) => text);
+  const terms = getLeaseTerms(lease, template);
   return {
     property: leaseProperty,
-    terms,
+    terms: expandTerms(terms, values),
     missingValues: PLACEHOLDER_NAMES.filter((name) => values[name].includes('')),
-    unknownPlaceholders: [...new Set(unknownPlaceholders)],
+    unknownPlaceholders: listUnknownPlaceholders(terms.flatMap(({ title, body }) => [title, body])),
   };
 }

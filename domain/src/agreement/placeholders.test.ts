@@ -16,7 +16,7 @@ describe('expandPlaceholders', () => {
 
   it('marks an empty value as missing', () => {
     expect(expandPlaceholders('{depositAmount}', { depositAmount: [''] })).toEqual([
-      { kind: 'missing', text: 'deposit amount', placeholder: 'depositAmount' },
+      { kind: 'missing', text: 'deposit amount' },
     ]);
   });
 

@@ -1,4 +1,4 @@
-import { normaliseSearchText } from '../values/text';
+import { normaliseSearchText } from '../values/searchText';
 import { CONDITIONS, type InspectionItem } from './inspection';
 
 export interface ItemPair {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildContact, buildLease } from '../testing/factories';
-import { leaseFieldsSchema, listTenantEmails } from './lease';
+import { leaseFieldsSchema } from './lease';
 
 const EMPTY_CONTACT = { name: ' ', phone: '', email: '' };
 
@@ -74,19 +74,5 @@ describe('leaseFieldsSchema', () => {
 
   it.each([[null], ['text'], [[]], [{}]])('rejects the body %j without throwing', (body) => {
     expect(leaseFieldsSchema.safeParse(body).success).toBe(false);
-  });
-});
-
-describe('listTenantEmails', () => {
-  it.each([
-    [
-      ['a@example.com', '', 'b@example.com'],
-      ['a@example.com', 'b@example.com'],
-    ],
-    [['a@example.com', 'a@example.com'], ['a@example.com']],
-  ])('for %j returns %j', (emails, expectedEmails) => {
-    const tenants = emails.map((email) => buildContact({ email }));
-
-    expect(listTenantEmails({ tenants })).toEqual(expectedEmails);
   });
 });

@@ -81,8 +81,3 @@ export type Lease = LeaseFields & LeaseServerFields & RecordMetadata;
 export function listTenantNames(lease: Pick<LeaseFields, 'tenants'>): string[] {
   return lease.tenants.map(({ name }) => name).filter((name) => name !== '');
 }
-
-/** Returns each tenant email address once. */
-export function listTenantEmails(lease: Pick<LeaseFields, 'tenants'>): string[] {
-  return [...new Set(lease.tenants.map(({ email }) => email).filter((email) => email !== ''))];
-}

@@ -81,7 +81,7 @@ export function parseAmountInput(input: string, currencyCode: string): AmountPar
     (part) => part && !symbols.includes(part.toUpperCase())
   );
   if (unknownText) {
-    return createFailure(`Remove “${unknownText}” and enter the amount in ${currencyCode}`);
+    return createFailure(`Enter the full amount in ${currencyCode}, without “${unknownText}”`);
   }
 
   const decimalCount = getDecimalCount(currencyCode);

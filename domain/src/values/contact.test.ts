@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { contactSchema, emailSchema, getDialString } from './contact';
+import { contactSchema, emailSchema, getDialString, listEmails } from './contact';
 
 describe('emailSchema', () => {
   it.each([
@@ -81,5 +81,19 @@ describe('contactSchema', () => {
     const { error } = contactSchema.safeParse({ ...emptyContact, phone: 'ask the agent' });
 
     expect(error.issues).toMatchObject([{ path: ['phone'] }]);
+  });
+});
+
+describe('listEmails', () => {
+  it.each([
+    [
+      ['a@example.com', '', 'b@example.com'],
+      ['a@example.com', 'b@example.com'],
+    ],
+    [['a@example.com', 'a@example.com'], ['a@example.com']],
+  ])('for %j returns %j', (emails, expectedEmails) => {
+    const contacts = emails.map((email) => ({ email }));
+
+    expect(listEmails(contacts)).toEqual(expectedEmails);
   });
 });

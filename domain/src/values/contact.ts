@@ -44,3 +44,8 @@ export const contactSchema = z.object({
 });
 
 export type Contact = z.infer<typeof contactSchema>;
+
+/** Returns each email address in `contacts` once. */
+export function listEmails(contacts: Contact[]): string[] {
+  return [...new Set(contacts.map(({ email }) => email).filter((email) => email !== ''))];
+}

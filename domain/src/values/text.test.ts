@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createTextSchema, formatCount, formatList, normaliseSearchText } from './text';
+import { createTextSchema } from './text';
 
 describe('createTextSchema', () => {
   it('trims before it checks maxLength', () => {
@@ -22,50 +22,5 @@ describe('createTextSchema', () => {
     ['an unpaired surrogate', 'a\uD83C'],
   ])('rejects %s', (_description, text) => {
     expect(createTextSchema(80).safeParse(text).success).toBe(false);
-  });
-});
-
-describe('normaliseSearchText', () => {
-  it.each([
-    ["Zoë O'Brien", 'zoe o’brien'],
-    ['O´Brien', 'obrien'],
-    ['O＇Brien', 'obrien'],
-    ['José  Álvarez ', 'jose alvarez'],
-    ['Zoe\u0308', 'ZOË'],
-    ['Hauptstraße', 'hauptstrasse'],
-    ['Søren Łukasz', 'soren lukasz'],
-    ['İpek Yıldız', 'ipek yildiz'],
-    ['Nguyễn Đức', 'nguyen duc'],
-  ])('gives %j and %j the same form', (text, query) => {
-    expect(normaliseSearchText(text)).toBe(normaliseSearchText(query));
-  });
-
-  it('keeps letters of other scripts', () => {
-    expect(normaliseSearchText('Zoë & 李')).toBe('zoe & 李');
-  });
-});
-
-describe('formatList', () => {
-  it.each([
-    [[], ''],
-    [['A'], 'A'],
-    [['A', 'B'], 'A and B'],
-    [['A', 'B', 'C'], 'A, B and C'],
-  ])('joins %j as %j', (items, expectedText) => {
-    expect(formatList(items)).toBe(expectedText);
-  });
-});
-
-describe('formatCount', () => {
-  it.each([
-    [0, '0 leases'],
-    [1, '1 lease'],
-    [2, '2 leases'],
-  ])('formats %i as %j', (count, expectedText) => {
-    expect(formatCount(count, 'lease')).toBe(expectedText);
-  });
-
-  it('uses an irregular plural', () => {
-    expect(formatCount(2, 'property', 'properties')).toBe('2 properties');
   });
 });

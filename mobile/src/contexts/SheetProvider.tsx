@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import { DoubleTapGuard } from '../components/sheets/DoubleTapGuard';
 import { createRequiredContext } from './createRequiredContext';
 
 export type CloseSheet<Result> = (result?: Result) => void;
@@ -56,6 +57,7 @@ export function SheetProvider({ children }: PropsWithChildren) {
         <BehindSheetContext value={hasSheet}>{children}</BehindSheetContext>
       </View>
       {visibleSheet && <Fragment key={visibleSheet.key}>{visibleSheet.element}</Fragment>}
+      <DoubleTapGuard key={`guard ${visibleSheet?.key}`} />
     </SheetContext>
   );
 }

@@ -1,4 +1,4 @@
-import { formatList, type LeaseFields, listTenantEmails, listTenantNames } from '@doorsill/domain';
+import { formatList, type LeaseFields, listEmails, listTenantNames } from '@doorsill/domain';
 
 import type { MailDraft } from '../services/device/types';
 
@@ -21,7 +21,7 @@ export function createMailDraft(input: MailDraftInput): MailDraft {
     lease.landlord.name === '' ? 'Kind regards' : `Kind regards,\n${lease.landlord.name}`,
   ];
   return {
-    recipients: listTenantEmails(lease),
+    recipients: listEmails(lease.tenants),
     // A pasted propertyName can contain a line break, which a mail header cannot.
     subject: `${title} for ${propertyName}`.replace(/\s+/g, ' '),
     body: paragraphs.join('\n\n'),

@@ -24,6 +24,15 @@ export type LeaseFormValues = Omit<LeaseFields, AmountFieldName> & Record<Amount
 
 export type LeaseForm = UseFormReturn<LeaseFormValues, unknown, LeaseFields>;
 
+export function isContactEmpty(contact: Contact): boolean {
+  return Object.values(contact).every((text) => text.trim() === '');
+}
+
+/** Formats "Tenant", or "Tenant 2" if there are several. */
+export function formatTenantLabel(index: number, tenantCount: number): string {
+  return tenantCount > 1 ? `Tenant ${index + 1}` : 'Tenant';
+}
+
 /** Parses the amounts, applies `leaseFieldsSchema`, and reports the errors of both at once. */
 export const leaseFormSchema = z.custom<LeaseFormValues>().transform((values, context) => {
   function parseAmountField(fieldName: AmountFieldName) {
@@ -47,7 +56,7 @@ export const finalisedLeaseFormSchema = z
   .custom<LeaseFormValues>()
   .superRefine(({ tenants }, context) =>
     tenants.forEach((tenant, index) => {
-      if (Object.values(tenant).some((text) => text.trim() !== '')) return;
+      if (!isContactEmpty(tenant)) return;
       const message = 'A tenant without a name needs an email or a phone number';
       context.addIssue({ code: 'custom', path: ['tenants', index, 'email'], message });
     })

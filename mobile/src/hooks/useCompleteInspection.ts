@@ -5,8 +5,8 @@ import { useShowToast } from '../contexts/ToastProvider';
 import { useDialogs } from './useDialogs';
 import { usePhotos } from './usePhotos';
 
-/** Returns the Complete action. `openIndex` shows the item that still needs a rating. */
-export function useCompleteInspection(inspection: Inspection, openIndex: (index: number) => void) {
+/** Returns the Complete action. `showItem` shows the item that still needs a rating. */
+export function useCompleteInspection(inspection: Inspection, showItem: (index: number) => void) {
   const { id, items, type } = inspection;
   const { inspections } = useSession();
   const { askConfirmation } = useDialogs();
@@ -23,7 +23,7 @@ export function useCompleteInspection(inspection: Inspection, openIndex: (index:
       confirmLabel: `Go to ${unratedLabels[0]}`,
       cancelLabel: 'Not now',
     });
-    if (isAccepted) openIndex(items.findIndex(({ condition }) => !condition));
+    if (isAccepted) showItem(items.findIndex(({ condition }) => !condition));
   }
 
   return async function completeInspection(): Promise<void> {

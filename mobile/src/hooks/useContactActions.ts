@@ -1,4 +1,4 @@
-import { type Contact, getDialString } from '@doorsill/domain';
+import { type Contact, getDialString, listEmails } from '@doorsill/domain';
 
 import { useRuntime } from '../contexts/runtimeContexts';
 import { useDialogs } from './useDialogs';
@@ -40,7 +40,7 @@ export function useContactActions() {
   }
 
   function emailContacts(contacts: Contact[]): Promise<void> {
-    const emails = [...new Set(contacts.map(({ email }) => email))];
+    const emails = listEmails(contacts);
     return openUrl(createMailtoUrl(emails), "Couldn't open a mail app", emails);
   }
 

@@ -1,12 +1,8 @@
-import type { CreditTxn, User } from '@doorsill/domain';
+import type { CreditTxn } from '@doorsill/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useSession } from '../contexts/runtimeContexts';
-
-export function useUser(): User {
-  return useStore(useSession().userStore);
-}
 
 export function useBalance(): number {
   return useStore(useSession().userStore, ({ credits }) => credits);

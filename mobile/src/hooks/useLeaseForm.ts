@@ -10,7 +10,7 @@ import {
   type LeaseForm,
   leaseFormSchema,
 } from '../forms/leaseForm';
-import { useUser } from './useCredits';
+import { useUser } from './useUser';
 import { useInitialRecord, useRecords } from './useRecords';
 import { useToday } from './useToday';
 

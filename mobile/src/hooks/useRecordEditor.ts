@@ -23,7 +23,7 @@ export function useRecordEditor<Type extends 'properties' | 'templates'>(
   const navigation = useNavigation();
   const { records } = useSession();
   const showToast = useShowToast();
-  const disableGuard = useDiscardGuard(hasUnsavedEdits);
+  const { disableGuard } = useDiscardGuard(hasUnsavedEdits);
 
   async function saveRecord(fields: FieldsByType[Type]): Promise<void> {
     await records.saveRecord(type, id, fields, loadedRecord?.version);

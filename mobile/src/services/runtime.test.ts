@@ -26,7 +26,7 @@ describe('storage of schemaVersion 1', () => {
   it('opens with every record and its sync state', async ({ app }) => {
     installStorage(app, schemaVersion1);
 
-    await app.restart();
+    await app.restartRuntime();
 
     expect(listViews(app)).toMatchObject([
       { name: 'Elm House', notes: 'Key is in the lockbox', syncState: 'rejected' },
@@ -40,7 +40,7 @@ describe('storage of schemaVersion 1', () => {
   it('opens with the session, cursor, photo links and credit history', async ({ app }) => {
     installStorage(app, schemaVersion1);
 
-    await app.restart();
+    await app.restartRuntime();
 
     const { token, clientId, userStore, recordStore } = app.session;
     const { cursor, photos, creditTxns } = recordStore.getState();
@@ -56,7 +56,7 @@ describe('storage of schemaVersion 1', () => {
     installStorage(app, schemaVersion1);
     app.phone.photoPicker.pendingPhotos.push(buildPickedPhoto());
 
-    await app.restart();
+    await app.restartRuntime();
     await waitUntil(async () => (await app.listPhotoFiles('full')).length === 1);
 
     expect(listViews(app).at(-1).items[0].photos).toHaveLength(1);
@@ -68,7 +68,7 @@ describe('storage that cannot be opened', () => {
     installStorage(app, { ...schemaVersion1, 'app/installation': { schemaVersion: 2 } });
     const expectedValues = new Map(app.phone.storage.values);
 
-    await expect(app.restart()).rejects.toThrow('Stored schemaVersion is 2, expected 1');
+    await expect(app.restartRuntime()).rejects.toThrow('Stored schemaVersion is 2, expected 1');
 
     expect(app.phone.storage.values).toEqual(expectedValues);
   });
@@ -87,7 +87,7 @@ describe('storage that cannot be opened', () => {
     breakStorage(storage, `accounts/${user.id}/inspections/${item.inspectionId}`);
     const expectedValues = new Map(storage.values);
 
-    await expect(app.restart()).rejects.toThrow();
+    await expect(app.restartRuntime()).rejects.toThrow();
 
     expect(storage.values).toEqual(expectedValues);
     expect(await getPhotoFiles(user.id).listPhotoIds('full')).toEqual([photoId]);

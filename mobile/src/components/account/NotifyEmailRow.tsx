@@ -3,7 +3,7 @@ import { emailSchema } from '@doorsill/domain';
 import { useSession } from '../../contexts/runtimeContexts';
 import { useOpenSheet } from '../../contexts/SheetProvider';
 import { useShowToast } from '../../contexts/ToastProvider';
-import { useUser } from '../../hooks/useCredits';
+import { useUser } from '../../hooks/useUser';
 import { ActionRow } from '../common/Row';
 import { EMAIL_INPUT_PROPS } from '../forms/TextField';
 import { TextSheet } from '../sheets/TextSheet';

@@ -2,6 +2,7 @@ import { formatCount, PRODUCT_CREDITS, type ProductId } from '@doorsill/domain';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useDialogs } from '../../hooks/useDialogs';
 import { useProducts } from '../../hooks/useProducts';
 import { useIsOffline } from '../../hooks/useSyncStatus';
 import {
@@ -24,6 +25,7 @@ interface CheckoutProps {
 
 export function Checkout({ purchases, draftName }: CheckoutProps) {
   const { products, reloadProducts } = useProducts(purchases);
+  const { askConfirmation } = useDialogs();
   const isOffline = useIsOffline();
   const [selectedId, setSelectedId] = useState<ProductId>('credits_1');
   const [latestOutcome, setLatestOutcome] = useState<PurchaseOutcome>();
@@ -34,6 +36,16 @@ export function Checkout({ purchases, draftName }: CheckoutProps) {
   const product = loadedProducts.find(({ id }) => id === selectedId) ?? loadedProducts[0];
 
   async function buyProduct(productId: ProductId): Promise<void> {
+    const isConfirmed =
+      !purchases.hasPendingPayment() ||
+      (await askConfirmation({
+        title: 'A payment is still pending',
+        message:
+          'If the store confirms it, you pay for both purchases and get the credits of both.',
+        confirmLabel: 'Buy anyway',
+        cancelLabel: 'Wait',
+      }));
+    if (!isConfirmed) return;
     setLatestOutcome(undefined);
     setLatestOutcome(await purchases.buyProduct(productId));
   }

@@ -114,7 +114,7 @@ export function FinaliseSheet({ initialPreview, onClose }: FinaliseSheetProps) {
       <Row
         icon="lock-closed-outline"
         tone="neutral"
-        title="The agreement is locked"
+        title="The agreement will be locked"
         subtitle="Contacts and the reminder stay editable"
       />
     </Sheet>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useSession } from '../../contexts/runtimeContexts';
 import { getErrorMessage } from '../../services/errorMessages';
@@ -8,14 +8,20 @@ import { TextField } from '../forms/TextField';
 interface CommentFieldProps {
   itemReference: ItemReference;
   savedComment: string;
+  /** Called with true while the typed text cannot be saved. */
+  onUnsavedChange: (isUnsaved: boolean) => void;
 }
 
 /** Saves on every keystroke. */
-export function CommentField({ itemReference, savedComment }: CommentFieldProps) {
+export function CommentField({ itemReference, savedComment, onUnsavedChange }: CommentFieldProps) {
   const { inspections } = useSession();
   // The saved comment is trimmed and lags behind the keyboard, so it is not shown while typing.
   const [typedText, setTypedText] = useState<string | null>(null);
   const [saveError, setSaveError] = useState<string>();
+
+  useEffect(() => {
+    onUnsavedChange(saveError !== undefined);
+  }, [saveError, onUnsavedChange]);
 
   async function saveComment(comment: string): Promise<void> {
     setTypedText(comment);

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useCompleteInspection } from '../../hooks/useCompleteInspection';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { RecordView } from '../../stores/recordViews';
 import { Button } from '../common/Button';
 import { Screen } from '../layout/Screen';
@@ -18,10 +19,14 @@ export function InspectionEditor({ inspection }: { inspection: RecordView<'inspe
   const [requestedIndex, setRequestedIndex] = useState(() =>
     items.findIndex(({ condition }) => !condition)
   );
+  const [hasUnsavedComment, setHasUnsavedComment] = useState(false);
+  const { runAfterDiscard } = useDiscardGuard(hasUnsavedComment);
   const completeInspection = useCompleteInspection(inspection, setRequestedIndex);
+  const requestCompletion = () => runAfterDiscard(completeInspection);
+  const requestItem = (index: number) => runAfterDiscard(() => setRequestedIndex(index));
 
   // The last item is open when all are rated, or when the requested one was removed.
-  const openIndex = requestedIndex in items ? requestedIndex : items.length - 1;
+  const openIndex = items[requestedIndex] ? requestedIndex : items.length - 1;
   const [openItem, nextItem] = items.slice(openIndex);
   if (!openItem) throw new Error(`Inspection ${inspection.id} has no items`);
 
@@ -29,29 +34,30 @@ export function InspectionEditor({ inspection }: { inspection: RecordView<'inspe
     <InspectionMenu
       inspection={inspection}
       openItem={openItem}
-      onOpenIndex={setRequestedIndex}
-      onComplete={completeInspection}
+      onOpenIndex={requestItem}
+      onComplete={requestCompletion}
     />
   );
   const toolbar = (
     <>
+      {inspection.syncState === 'rejected' && (
+        <View className="px-5 pb-2">
+          <RejectionBanner />
+        </View>
+      )}
       <InspectionProgress inspection={inspection} />
-      <SpaceTabs items={items} openItemId={openItem.id} onOpenIndex={setRequestedIndex} />
+      <SpaceTabs items={items} openItemId={openItem.id} onOpenIndex={requestItem} />
     </>
   );
   const footer = (
     <View className="flex-row gap-2">
       {openIndex > 0 && (
-        <Button
-          label="Previous"
-          variant="secondary"
-          onPress={() => setRequestedIndex(openIndex - 1)}
-        />
+        <Button label="Previous" variant="secondary" onPress={() => requestItem(openIndex - 1)} />
       )}
       <Button
         label={nextItem ? `Next: ${nextItem.spaceLabel}` : 'Complete'}
         className="flex-1"
-        onPress={nextItem ? () => setRequestedIndex(openIndex + 1) : completeInspection}
+        onPress={nextItem ? () => requestItem(openIndex + 1) : requestCompletion}
       />
     </View>
   );
@@ -62,8 +68,12 @@ export function InspectionEditor({ inspection }: { inspection: RecordView<'inspe
       trailing={menu}
       toolbar={toolbar}
       footer={footer}>
-      <SpaceCard key={openItem.id} inspection={inspection} item={openItem} />
-      {inspection.syncState === 'rejected' && <RejectionBanner />}
+      <SpaceCard
+        key={openItem.id}
+        inspection={inspection}
+        item={openItem}
+        onUnsavedChange={setHasUnsavedComment}
+      />
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ export function PhotoButtons({ itemReference, photoCount }: PhotoButtonsProps) {
       title: `${formatCount(failedCount + excessCount, 'photo')} couldn't be added`,
       detail:
         failedCount > 0
-          ? 'Check that your phone has free storage, then try again.'
+          ? "The file can't be read, or your phone's storage is full."
           : `A space holds up to ${LIMITS.photosPerItem} photos.`,
     });
   }

@@ -18,7 +18,13 @@ import { MoveInComparison } from './MoveInComparison';
 import { PhotoButtons } from './PhotoButtons';
 import { PhotoGrid } from './PhotoGrid';
 
-export function SpaceCard({ inspection, item }: { inspection: Inspection; item: InspectionItem }) {
+interface SpaceCardProps {
+  inspection: Inspection;
+  item: InspectionItem;
+  onUnsavedChange: (isUnsaved: boolean) => void;
+}
+
+export function SpaceCard({ inspection, item, onUnsavedChange }: SpaceCardProps) {
   const { inspections } = useSession();
   const cardRef = useScrollIntoViewRef(item.id);
   const itemReference = { inspectionId: inspection.id, itemId: item.id };
@@ -42,7 +48,11 @@ export function SpaceCard({ inspection, item }: { inspection: Inspection; item: 
         <PhotoGrid inspectionId={inspection.id} item={item} columnCount={4} />
       )}
       <PhotoButtons itemReference={itemReference} photoCount={item.photos.length} />
-      <CommentField itemReference={itemReference} savedComment={item.comment} />
+      <CommentField
+        itemReference={itemReference}
+        savedComment={item.comment}
+        onUnsavedChange={onUnsavedChange}
+      />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useCanFixFooter } from '../../hooks/useScreenSize';
+import { useIsFooterSticky } from '../../hooks/useScreenSize';
 import { OfflineChip } from '../sync/OfflineChip';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollArea } from './ScrollArea';
@@ -22,7 +22,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
   const { footer, toolbar, isScrollable = true, children, ...headerProps } = props;
   const bottomInset = useSafeAreaInsets().bottom;
   const [footerHeight, setFooterHeight] = useState(0);
-  const isFooterFixed = (useCanFixFooter() || !isScrollable) && !!footer;
+  const isFooterSticky = (useIsFooterSticky() || !isScrollable) && !!footer;
 
   return (
     <View className="flex-1 bg-background">
@@ -33,7 +33,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
       {isScrollable ? (
         <ScrollArea keyboardOffset={footerHeight} className="gap-3 px-5 pb-5 pt-1">
           {children}
-          {!isFooterFixed && (
+          {!isFooterSticky && (
             <View className="gap-2" style={{ paddingBottom: bottomInset }}>
               {footer}
             </View>
@@ -42,7 +42,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
       ) : (
         children
       )}
-      {isFooterFixed && (
+      {isFooterSticky && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
             className="border-t border-border bg-surface"

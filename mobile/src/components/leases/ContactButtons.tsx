@@ -11,13 +11,13 @@ interface ContactButtonsProps {
   hasDialler: boolean;
 }
 
-export function canReach(contact: Contact, hasDialler: boolean): boolean {
+export function hasContactMethod(contact: Contact, hasDialler: boolean): boolean {
   return contact.email !== '' || (hasDialler && contact.phone !== '');
 }
 
 export function ContactButtons({ party, contacts, hasDialler }: ContactButtonsProps) {
   const { callContact, emailContacts } = useContactActions();
-  if (!contacts.some((contact) => canReach(contact, hasDialler))) return null;
+  if (!contacts.some((contact) => hasContactMethod(contact, hasDialler))) return null;
   const contactsWithPhone = contacts.filter(({ phone }) => phone !== '');
   const contactsWithEmail = contacts.filter(({ email }) => email !== '');
   return (

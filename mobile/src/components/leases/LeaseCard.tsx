@@ -7,7 +7,7 @@ import { CARD_CLASSES } from '../common/Card';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { SyncMark } from '../sync/SyncMark';
-import { canReach, ContactButtons } from './ContactButtons';
+import { hasContactMethod, ContactButtons } from './ContactButtons';
 import { LeaseDates } from './LeaseDates';
 import { LeaseStatusChip } from './LeaseStatusChip';
 
@@ -22,7 +22,7 @@ export function LeaseCard({ item, hasDialler }: { item: LeaseListItem; hasDialle
   const { lease, propertyName, status, daysLeft } = item;
   const navigation = useNavigation();
   const hasContacts = [lease.landlord, ...lease.tenants].some((contact) =>
-    canReach(contact, hasDialler)
+    hasContactMethod(contact, hasDialler)
   );
   return (
     <View className={CARD_CLASSES}>

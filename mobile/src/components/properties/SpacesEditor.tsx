@@ -6,6 +6,7 @@ import { useRuntime } from '../../contexts/runtimeContexts';
 import { useOpenSheet } from '../../contexts/SheetProvider';
 import type { PropertyForm } from '../../forms/propertyForm';
 import { useAfterOpening } from '../../hooks/useAfterOpening';
+import { useDialogs } from '../../hooks/useDialogs';
 import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -26,6 +27,7 @@ interface SpacesEditorProps {
 export function SpacesEditor({ form, startsWithSheet }: SpacesEditorProps) {
   const { random } = useRuntime().services;
   const openSheet = useOpenSheet();
+  const { askConfirmation } = useDialogs();
   // keyName keeps react-hook-form from replacing each space's own id.
   const {
     fields: spaces,
@@ -63,6 +65,16 @@ export function SpacesEditor({ form, startsWithSheet }: SpacesEditorProps) {
     ));
   }
 
+  async function deleteSpace(label: string, index: number): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: `Delete ${label}?`,
+      message: 'Inspections that you have already started keep it.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) remove(index);
+  }
+
   useAfterOpening(() => {
     if (startsWithSheet) void addSpaces();
   });
@@ -95,7 +107,7 @@ export function SpacesEditor({ form, startsWithSheet }: SpacesEditorProps) {
                 index={index}
                 count={spaces.length}
                 onMove={move}
-                onDelete={() => remove(index)}
+                onDelete={() => deleteSpace(space.label, index)}
               />
             </View>
           ))}

@@ -14,13 +14,13 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRuntime } from '../../contexts/runtimeContexts';
-import { useCanFixFooter } from '../../hooks/useScreenSize';
+import { useIsFooterSticky } from '../../hooks/useScreenSize';
 import { Text } from '../common/Text';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: { flexShrink: 1 },
 });
 
@@ -38,7 +38,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
   const { title, onClose, footer, isScrollable = true, children } = props;
   const { deviceEvents } = useRuntime().services;
   const insets = useSafeAreaInsets();
-  const isFooterFixed = useCanFixFooter() || !isScrollable;
+  const isFooterSticky = useIsFooterSticky() || !isScrollable;
 
   useEffect(() => deviceEvents.addBackButtonListener(() => onClose()), [deviceEvents, onClose]);
 
@@ -65,17 +65,18 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
       onAccessibilityEscape={() => onClose()}
       style={StyleSheet.absoluteFill}>
       <Animated.View entering={FadeIn} exiting={FadeOut} style={StyleSheet.absoluteFill}>
-        <Pressable
-          role="button"
-          aria-label="Dismiss"
-          onPress={() => onClose()}
-          className="flex-1 bg-backdrop"
-        />
+        <View className="flex-1 bg-backdrop" />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + 16 }]}>
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={() => onClose()}
+          className="absolute inset-0"
+        />
         <Animated.View entering={SlideInDown} exiting={SlideOutDown} style={styles.panel}>
           <Animated.View style={[styles.panel, dragStyle]}>
             <View
@@ -95,12 +96,12 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
                   alwaysBounceVertical={false}
                   contentContainerClassName="gap-3 px-5 pb-1">
                   {children}
-                  {!isFooterFixed && footer}
+                  {!isFooterSticky && footer}
                 </ScrollView>
               ) : (
                 children
               )}
-              {isFooterFixed && !!footer && <View className="gap-3 px-5 pt-3">{footer}</View>}
+              {isFooterSticky && !!footer && <View className="gap-3 px-5 pt-3">{footer}</View>}
             </View>
           </Animated.View>
         </Animated.View>

@@ -1,10 +1,17 @@
-import { LIMITS, PLACEHOLDER_LABELS, PLACEHOLDER_NAMES } from '@doorsill/domain';
+import {
+  formatList,
+  LIMITS,
+  listUnknownPlaceholders,
+  PLACEHOLDER_LABELS,
+  PLACEHOLDER_NAMES,
+} from '@doorsill/domain';
 import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { TemplateForm } from '../../forms/templateForm';
 import { useDialogs } from '../../hooks/useDialogs';
+import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { FormTextField } from '../forms/FormTextField';
@@ -26,6 +33,7 @@ export function TermBodyField({ form, index }: { form: TemplateForm; index: numb
   const name = `terms.${index}.body` as const;
   const { askChoice } = useDialogs();
   const body = useWatch({ control: form.control, name });
+  const unknownPlaceholders = listUnknownPlaceholders([body]);
   const userSelection = useRef<Selection>(null);
   // The selection is controlled only from an insertion until the next selection event, because a
   // permanently controlled selection makes the cursor jump on Android.
@@ -61,6 +69,13 @@ export function TermBodyField({ form, index }: { form: TemplateForm; index: numb
           setRequestedSelection(undefined);
         }}
       />
+      {unknownPlaceholders.length > 0 && (
+        <Banner
+          tone="warning"
+          title={`Unknown placeholder ${formatList(unknownPlaceholders)}`}
+          detail="It prints as it is written."
+        />
+      )}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Button
           icon="add"

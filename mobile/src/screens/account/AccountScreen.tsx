@@ -12,7 +12,8 @@ import { Text } from '../../components/common/Text';
 import { TextButton } from '../../components/common/TextButton';
 import { CreditTxnRow } from '../../components/credits/CreditTxnRow';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { useCreditHistory, useUser } from '../../hooks/useCredits';
+import { useCreditHistory } from '../../hooks/useCredits';
+import { useUser } from '../../hooks/useUser';
 
 const RECENT_TXN_COUNT = 3;
 

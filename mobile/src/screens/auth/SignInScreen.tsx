@@ -67,7 +67,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             tone="primary"
             icon="lock-closed-outline"
             title="Please sign in again"
-            detail="Your work is still on this phone, and syncs when you sign in."
+            detail="Unless the account was deleted, your work on this phone syncs when you do."
           />
         ) : (
           <Banner

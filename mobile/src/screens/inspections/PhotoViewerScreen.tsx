@@ -25,7 +25,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
   const photo = item?.photos[photoIndex];
   if (!inspection || !item || !photo) return <DeletedRecordScreen recordName="photo" />;
 
-  const canStep = (step: number) => photoIndex + step in item.photos;
+  const canStep = (step: number) => item.photos[photoIndex + step] !== undefined;
   const position = `Photo ${photoIndex + 1} of ${item.photos.length}`;
 
   function stepPhoto(step: number): void {

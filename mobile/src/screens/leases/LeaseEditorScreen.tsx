@@ -16,7 +16,7 @@ export function LeaseEditorScreen({ route, navigation }: ScreenProps<'LeaseEdito
   const { records } = useSession();
   const showToast = useShowToast();
   const { form, lease } = useLeaseForm(leaseId, sourceLeaseId);
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const { disableGuard } = useDiscardGuard(form.formState.isDirty);
 
   useAfterOpening(() => focusedField && form.setFocus(focusedField));
 

@@ -34,7 +34,7 @@ export function TemplateEditorScreen({ route, navigation }: ScreenProps<'Templat
   });
 
   function openDuplicate(): void {
-    navigation.push('TemplateEditor', {
+    navigation.replace('TemplateEditor', {
       templateId: random.createUuid(),
       sourceTemplateId: templateId,
     });

@@ -50,6 +50,19 @@ describe('checkout', () => {
     expect(await getBalance(user)).toBe(1);
   });
 
+  it('credits a pending payment that is approved after a later purchase', async ({ app, user }) => {
+    app.phone.appStore.queuedChoices.push('Leave pending');
+    await buyPack(app);
+    await buyPack(app);
+    await vi.advanceTimersByTimeAsync(FIRST_RETRY_DELAY_MS);
+
+    await app.phone.appStore.approvePendingPayments();
+    vi.advanceTimersByTime(2 * FIRST_RETRY_DELAY_MS);
+    await waitUntil(() => app.session.userStore.getState().credits > 11);
+
+    expect(await getBalance(user)).toBe(21);
+  });
+
   it('finishes a refunded purchase without crediting it', async ({ app, user }) => {
     reportPurchaseState('refunded');
 
@@ -114,7 +127,7 @@ describe('the buyer is credited exactly once', () => {
   it('when the app is killed after the payment', async ({ app, user }) => {
     await getBilling(app, user).purchase('credits_10');
 
-    await app.restart();
+    await app.restartRuntime();
 
     await expectCreditedOnce(app, user);
   });
@@ -124,7 +137,7 @@ describe('the buyer is credited exactly once', () => {
     void buyPack(app);
     await response.waitUntilHeld();
 
-    await app.restart();
+    await app.restartRuntime();
 
     await expectCreditedOnce(app, user);
   });
@@ -148,7 +161,7 @@ describe('the buyer is credited exactly once', () => {
 
     await app.runtime.auth.signOut(app.session);
     await app.phone.signInAs(buyer);
-    await app.restart();
+    await app.restartRuntime();
 
     await expectCreditedOnce(app, buyer);
     expect(await getBalance(user)).toBe(1);

@@ -47,14 +47,13 @@ export function createPurchaseService(
   const receiptStore = createStore<Record<string, ReceiptStatus>>(() => ({}));
   const retryTimer = createRetryTimer(redeemInBackground, signal);
   const runInSequence = pLimit(1);
-  // A pending payment has no receipt yet, so the store is polled until one is credited.
-  let hasPendingPayment = false;
+  // A pending payment has no receipt yet, so the store is polled until its receipt appears.
+  let pendingPaymentCount = 0;
 
   async function sendReceipt(receipt: Receipt): Promise<ReceiptStatus> {
     try {
       await sync.runExclusively(async () => userStore.setState(await postReceipt(http, receipt)));
       sync.syncInBackground();
-      hasPendingPayment = false;
       return 'credited';
     } catch (error) {
       const code = getErrorCode(error);
@@ -77,7 +76,11 @@ export function createPurchaseService(
 
   async function redeemUnfinishedReceipts(): Promise<ReceiptStatus[]> {
     const receipts = await billing.listUnfinishedReceipts();
-    if (hasPendingPayment) retryTimer.scheduleRetry();
+    const newReceipts = receipts.filter(
+      ({ purchaseToken }) => !receiptStore.getState()[purchaseToken]
+    );
+    pendingPaymentCount = Math.max(0, pendingPaymentCount - newReceipts.length);
+    if (pendingPaymentCount > 0) retryTimer.scheduleRetry();
     return Promise.all(receipts.map(redeemReceipt));
   }
 
@@ -98,7 +101,7 @@ export function createPurchaseService(
     try {
       const checkout = await billing.purchase(productId);
       if (checkout.status === 'pending') {
-        hasPendingPayment = true;
+        pendingPaymentCount += 1;
         retryTimer.scheduleRetry();
       }
       return checkout.status === 'paid' ? await redeemReceipt(checkout.receipt) : checkout.status;
@@ -109,9 +112,13 @@ export function createPurchaseService(
     }
   }
 
+  function hasPendingPayment(): boolean {
+    return pendingPaymentCount > 0 || Object.values(receiptStore.getState()).includes('pending');
+  }
+
   const listProducts = () => billing.listProducts();
 
-  return { receiptStore, listProducts, buyProduct, redeemInBackground };
+  return { receiptStore, listProducts, hasPendingPayment, buyProduct, redeemInBackground };
 }
 
 export type PurchaseService = ReturnType<typeof createPurchaseService>;

@@ -38,7 +38,7 @@ describe('on one phone', () => {
     const moveOutPhotoIds = await inspectProperty(app, draft, 'moveOut');
     const savedEntries = listUnsyncedEntries(app.session.recordStore.getState());
 
-    await app.restart();
+    await app.restartRuntime();
     app.phone.setConnected(true);
     await waitUntil(async () => (await app.listPhotoFiles('full')).length === 0);
 
@@ -59,7 +59,7 @@ describe('on one phone', () => {
     await app.editRecord('properties', propertyId, {
       spaces: [{ ...spaces[0], label: 'Galley' }, buildSpace({ order: 1 })],
     });
-    await app.sync();
+    await app.syncRecords();
 
     expect(app.findRecord('inspections', id).items).toMatchObject([{ spaceLabel: 'Kitchen' }]);
   });
@@ -102,7 +102,7 @@ describe('on a second phone', () => {
     await uploadPhotos(user, await createInspection(user, { items }));
     app.phone.network.respondWithStatus('GET /p/', 200, { count: Infinity });
 
-    await app.sync();
+    await app.syncRecords();
     await app.session.thumbnails.downloadThumbnails([photo.id]);
 
     expect(await app.listPhotoFiles('thumbnail')).toEqual([]);

@@ -33,8 +33,8 @@ it('attaches a capture that Android interrupted to its stored itemId', async ({ 
   await openCamera(app, { inspectionId, itemId: garage.id });
   app.phone.photoPicker.pendingPhotos.push(buildPickedPhoto());
 
-  await app.restart();
-  await app.sync();
+  await app.restartRuntime();
+  await app.syncRecords();
 
   expect(countPhotos(app, { inspectionId })).toEqual([0, 1]);
 });
@@ -46,8 +46,8 @@ it('attaches a camera photo after the app was killed during its import', async (
   void app.takePhoto(item);
   await waitUntil(() => importPhoto.mock.calls.length === 1);
 
-  await app.restart();
-  await app.sync();
+  await app.restartRuntime();
+  await app.syncRecords();
 
   expect(countPhotos(app, item)).toEqual([1]);
 });
@@ -58,11 +58,11 @@ it('does not import a photo a third time if its import kills the app', async ({ 
   importPhoto.mockReturnValue(createDeferred().promise);
   void app.takePhoto(item);
   await waitUntil(() => importPhoto.mock.calls.length === 1);
-  await app.restart();
-  await app.sync();
+  await app.restartRuntime();
+  await app.syncRecords();
 
-  await app.restart();
-  await app.sync();
+  await app.restartRuntime();
+  await app.syncRecords();
 
   expect(importPhoto).toHaveBeenCalledTimes(2);
 });
@@ -71,13 +71,13 @@ it('attaches a photo after the token expired while the camera was open', async (
   const item = await saveInspection(app);
   const { capture, returnPhotos } = await openCamera(app, item);
   await app.phone.revokeToken();
-  await expect(app.sync()).rejects.toMatchObject({ status: 401 });
+  await expect(app.syncRecords()).rejects.toMatchObject({ status: 401 });
   returnPhotos([buildPickedPhoto()]);
   await capture;
 
   await app.phone.signInAs(user);
-  await app.restart();
-  await app.sync();
+  await app.restartRuntime();
+  await app.syncRecords();
 
   expect(countPhotos(app, item)).toEqual([1]);
 });
@@ -86,8 +86,8 @@ it('does not attach a finished capture again at the next launch', async ({ app }
   const item = await saveInspection(app);
   await app.takePhoto(item);
 
-  await app.restart();
-  await app.sync();
+  await app.restartRuntime();
+  await app.syncRecords();
 
   expect(countPhotos(app, item)).toEqual([1]);
 });

@@ -43,7 +43,7 @@ describe('uploading', () => {
     const uploadPhoto = vi.spyOn(app.session.photoFiles, 'uploadPhoto');
     const hold = app.phone.network.holdRequest(UPLOAD_REQUEST, { count: 3 });
 
-    await app.sync();
+    await app.syncRecords();
     await hold.waitUntilHeld();
     const concurrentCount = uploadPhoto.mock.calls.length;
     hold.release();
@@ -57,7 +57,7 @@ describe('uploading', () => {
     const initialFiles = await listServerFiles();
     const { photoId } = await savePhoto(app);
     app.phone.network.dropResponse(UPLOAD_REQUEST);
-    await app.sync();
+    await app.syncRecords();
     await waitForFailedUpload(app, photoId);
 
     await syncPhotos(app);
@@ -69,12 +69,12 @@ describe('uploading', () => {
   it('uploads and frees the full-size file while storage is full', async ({ app, user }) => {
     const { photoId } = await savePhoto(app);
     app.phone.network.failRequest(UPLOAD_REQUEST);
-    await app.sync();
+    await app.syncRecords();
     await waitForFailedUpload(app, photoId);
     await createProperty(user);
     app.phone.storage.isFull = true;
 
-    await expect(app.sync()).rejects.toThrow(StorageWriteError);
+    await expect(app.syncRecords()).rejects.toThrow(StorageWriteError);
     await waitUntil(async () => (await app.listPhotoFiles('full')).length === 0);
 
     expect((await getSyncPage(user)).photos).toMatchObject([{ id: photoId }]);
@@ -87,7 +87,7 @@ describe('a failed upload', () => {
     const uploadPhoto = vi.spyOn(app.session.photoFiles, 'uploadPhoto');
     app.phone.network.failRequest(UPLOAD_REQUEST, { count: Infinity });
     // The launch's sync starts the first attempt, and no edit has scheduled another sync.
-    await app.restart();
+    await app.restartRuntime();
 
     const attemptCounts = [];
     for (const durationMs of [1_999, 1, 3_999, 1]) {
@@ -103,11 +103,11 @@ describe('a failed upload', () => {
     const { photoId } = await savePhoto(app);
     const uploadPhoto = vi.spyOn(app.session.photoFiles, 'uploadPhoto');
     app.phone.network.respondWithError(UPLOAD_REQUEST, 'invalid_image');
-    await app.sync();
+    await app.syncRecords();
     await waitForFailedUpload(app, photoId);
 
     await vi.advanceTimersByTimeAsync(2_000);
-    await app.sync();
+    await app.syncRecords();
 
     expect(uploadPhoto).toHaveBeenCalledOnce();
   });
@@ -115,7 +115,7 @@ describe('a failed upload', () => {
   it('is sent again on Retry', async ({ app }) => {
     const { photoId } = await savePhoto(app);
     app.phone.network.respondWithError(UPLOAD_REQUEST, 'invalid_image');
-    await app.sync();
+    await app.syncRecords();
     await waitForFailedUpload(app, photoId);
 
     app.session.uploads.retryUpload(photoId);
@@ -132,7 +132,7 @@ describe('a failed upload', () => {
     const { photoId } = await savePhoto(app);
     vi.spyOn(app.session.photoFiles, 'uploadPhoto').mockResolvedValue({ status: 200, body });
 
-    await app.sync();
+    await app.syncRecords();
     await waitForFailedUpload(app, photoId);
 
     expect(await app.listPhotoFiles('full')).toEqual([photoId]);
@@ -142,13 +142,13 @@ describe('a failed upload', () => {
   it('leads to sign-in after a 401 and succeeds in the next session', async ({ app, user }) => {
     const { photoId } = await savePhoto(app);
     const upload = app.phone.network.holdRequest(UPLOAD_REQUEST);
-    await app.sync();
+    await app.syncRecords();
     await app.phone.revokeToken();
     upload.release();
     await waitUntil(() => app.runtime.auth.authStore.getState().session === null);
 
     await app.phone.signInAs(user);
-    await app.restart();
+    await app.restartRuntime();
     await syncPhotos(app);
 
     expect((await getSyncPage(user)).photos).toMatchObject([{ id: photoId }]);
@@ -164,11 +164,11 @@ describe('a removed photo', () => {
     const { item, photoId } = await savePhoto(app);
     const uploadPhoto = vi.spyOn(app.session.photoFiles, 'uploadPhoto');
     const upload = app.phone.network[hold](UPLOAD_REQUEST);
-    await app.sync();
+    await app.syncRecords();
     await upload.waitUntilHeld();
 
     await app.session.inspections.removePhoto(item, photoId);
-    await app.sync();
+    await app.syncRecords();
     upload.release();
     await uploadPhoto.mock.results[0].value;
 
@@ -183,7 +183,7 @@ describe('a removed photo', () => {
     const { item, photoId } = await savePhoto(app);
 
     await app.session.inspections.removePhoto(item, photoId);
-    await expect(app.sync()).rejects.toThrow(NetworkError);
+    await expect(app.syncRecords()).rejects.toThrow(NetworkError);
     await waitUntil(async () => (await app.listPhotoFiles('thumbnail')).length === 0);
 
     expect(await app.listPhotoFiles('full')).toEqual([]);
@@ -193,12 +193,12 @@ describe('a removed photo', () => {
     const { item, photoId } = await savePhoto(app);
     const uploadPhoto = vi.spyOn(app.session.photoFiles, 'uploadPhoto');
     const upload = app.phone.network.holdResponse(UPLOAD_REQUEST);
-    await app.sync();
+    await app.syncRecords();
     await upload.waitUntilHeld();
     await user.api.delete(`/inspections/${item.inspectionId}`).expect(204);
-    await app.sync();
+    await app.syncRecords();
     await app.keepCopy(item.inspectionId);
-    await app.sync();
+    await app.syncRecords();
 
     upload.release();
     await uploadPhoto.mock.results[0].value;

@@ -22,7 +22,7 @@ async function expireWithUnsyncedWork(app) {
   const item = await saveInspection(app);
   const photoId = await app.takePhoto(item);
   await app.phone.revokeToken();
-  await expect(app.sync()).rejects.toMatchObject({ status: 401 });
+  await expect(app.syncRecords()).rejects.toMatchObject({ status: 401 });
   return { leases: [{ id: item.leaseId }], photos: [{ id: photoId }] };
 }
 
@@ -40,7 +40,7 @@ describe('an expired token', () => {
   it('leads to sign-in after a 401, also after a restart', async ({ app, user }) => {
     await expireWithUnsyncedWork(app);
 
-    await app.restart();
+    await app.restartRuntime();
 
     expect(getAuthState(app)).toMatchObject({ session: null, expiredUser: { id: user.id } });
   });
@@ -125,7 +125,7 @@ describe('signOut', () => {
     await uploadPhotos(user, await createInspection(user, { items }));
     const downloadThumbnail = vi.spyOn(app.session.photoFiles, 'downloadThumbnail');
     const download = app.phone.network.holdResponse('GET /p/');
-    await app.sync();
+    await app.syncRecords();
     await download.waitUntilHeld();
 
     const signOut = app.runtime.auth.signOut(app.session);

@@ -23,7 +23,7 @@ async function keepEveryCopy(app) {
   for (const { type, id } of app.listRejections()) {
     // Keeping a parent queues its children again.
     if (app.findRecord(type, id).syncState === 'rejected') await app.keepCopy(id);
-    await app.sync();
+    await app.syncRecords();
   }
 }
 
@@ -59,10 +59,10 @@ describe('saving', () => {
   it('pulls a page again after storage was too full for it', async ({ app, user }) => {
     const { id } = await createProperty(user);
     app.phone.storage.isFull = true;
-    await expect(app.sync()).rejects.toThrow(StorageWriteError);
+    await expect(app.syncRecords()).rejects.toThrow(StorageWriteError);
     app.phone.storage.isFull = false;
 
-    await app.sync();
+    await app.syncRecords();
 
     expect(app.findRecord('properties', id)).toBeDefined();
   });
@@ -70,11 +70,11 @@ describe('saving', () => {
   it('conflicts with a change that was pulled while the editor was open', async ({ app, user }) => {
     const loaded = await createProperty(user);
     await updateRecord(user, 'properties', loaded, { name: 'Theirs' }).expect(200);
-    await app.sync();
+    await app.syncRecords();
 
     const fields = { ...loaded, notes: 'Mine' };
     await app.session.records.saveRecord('properties', loaded.id, fields, loaded.version);
-    await app.sync();
+    await app.syncRecords();
 
     expect(app.getRejection(loaded.id).server.name).toBe('Theirs');
   });
@@ -83,7 +83,7 @@ describe('saving', () => {
 describe('deleting on this phone', () => {
   it('deletes a lease and its inspection on the phone and the server', async ({ app, user }) => {
     const { leaseId, inspectionId } = await saveInspection(app);
-    await app.sync();
+    await app.syncRecords();
 
     await app.session.records.deleteRecord('leases', leaseId);
 
@@ -106,7 +106,7 @@ describe('deleting on this phone', () => {
 
     await expect(app.session.records.deleteRecord('leases', leaseId)).rejects.toThrow(NetworkError);
     app.phone.setConnected(true);
-    await app.sync();
+    await app.syncRecords();
 
     expect(app.findRecord('leases', leaseId).syncState).toBe('synced');
   });
@@ -114,7 +114,7 @@ describe('deleting on this phone', () => {
   it('deletes a record that was never sent while offline', async ({ app }) => {
     app.phone.setConnected(false);
     const { leaseId } = await saveDraft(app);
-    await expect(app.sync()).rejects.toThrow(NetworkError);
+    await expect(app.syncRecords()).rejects.toThrow(NetworkError);
 
     await app.session.records.prepareDeletion('leases', leaseId);
     await app.session.records.deleteRecord('leases', leaseId);
@@ -125,7 +125,7 @@ describe('deleting on this phone', () => {
   it('deletes the server copy of a record whose only response was lost', async ({ app, user }) => {
     const id = await app.createRecord('properties', buildProperty());
     app.phone.network.dropResponse('PUT');
-    await expect(app.sync()).rejects.toThrow(NetworkError);
+    await expect(app.syncRecords()).rejects.toThrow(NetworkError);
 
     await app.session.records.deleteRecord('properties', id);
 
@@ -135,7 +135,7 @@ describe('deleting on this phone', () => {
   it('removes the record by itself after a lost DELETE response', async ({ app }) => {
     const { leaseId } = await saveSyncedDraft(app);
     // Cancels the sync that saving the draft scheduled.
-    await app.restart();
+    await app.restartRuntime();
     app.phone.network.dropResponse('DELETE');
     await expect(app.session.records.deleteRecord('leases', leaseId)).rejects.toThrow(NetworkError);
 
@@ -162,7 +162,7 @@ describe('a tombstone from another phone', () => {
     await syncPhotos(app);
     await user.api.delete(`/leases/${item.leaseId}`).expect(204);
 
-    await app.sync();
+    await app.syncRecords();
     await waitUntil(async () => (await app.listPhotoFiles('thumbnail')).length === 0);
 
     const { leases, inspections, photos } = app.session.recordStore.getState();
@@ -175,7 +175,7 @@ describe('a tombstone from another phone', () => {
     await user.api.delete(`/leases/${leaseId}`).expect(204);
     await user.api.delete(`/properties/${propertyId}`).expect(204);
 
-    await app.sync();
+    await app.syncRecords();
     await keepEveryCopy(app);
 
     expect((await getSyncPage(user)).inspections).toMatchObject([{ id: inspectionId }]);
@@ -184,11 +184,11 @@ describe('a tombstone from another phone', () => {
   it('retains the template of an unsynced draft', async ({ app, user }) => {
     const { id: propertyId } = await createProperty(user);
     const { id: templateId, terms } = await createTemplate(user);
-    await app.sync();
+    await app.syncRecords();
     await app.createRecord('leases', buildLease({ propertyId, templateId }));
     await user.api.delete(`/templates/${templateId}`).expect(204);
 
-    await app.sync();
+    await app.syncRecords();
     await keepEveryCopy(app);
 
     const { templates, leases } = await getSyncPage(user);
@@ -197,11 +197,11 @@ describe('a tombstone from another phone', () => {
 
   it('retains the move-in of an unsynced move-out', async ({ app, user }) => {
     const { leaseId } = await saveInspection(app, { status: 'completed' });
-    await app.sync();
+    await app.syncRecords();
     await saveInspection(app, { leaseId, type: 'moveOut' });
     await user.api.delete(`/leases/${leaseId}`).expect(204);
 
-    await app.sync();
+    await app.syncRecords();
     await keepEveryCopy(app);
 
     const { inspections } = await getSyncPage(user);
@@ -210,15 +210,15 @@ describe('a tombstone from another phone', () => {
 
   it('retains that move-in when a PUT finds the deletion before a pull', async ({ app, user }) => {
     const { leaseId } = await saveInspection(app, { status: 'completed' });
-    await app.sync();
+    await app.syncRecords();
     await saveInspection(app, { leaseId, type: 'moveOut' });
     await app.editRecord('leases', leaseId, { reminderDays: 7 });
     await user.api.delete(`/leases/${leaseId}`).expect(204);
     app.phone.network.failRequest('GET /sync');
-    await expect(app.sync()).rejects.toThrow(NetworkError);
+    await expect(app.syncRecords()).rejects.toThrow(NetworkError);
     await keepEveryCopy(app);
 
-    await app.sync();
+    await app.syncRecords();
     await keepEveryCopy(app);
 
     expect((await getSyncPage(user)).inspections).toHaveLength(2);
@@ -228,12 +228,12 @@ describe('a tombstone from another phone', () => {
     const item = await saveInspection(app);
     const photoId = await app.takePhoto(item);
     const upload = app.phone.network.holdRequest('POST /photos');
-    await app.sync();
+    await app.syncRecords();
     await user.api.delete(`/leases/${item.leaseId}`).expect(204);
     upload.release();
     await waitForFailedUpload(app, photoId);
 
-    await app.sync();
+    await app.syncRecords();
     await keepEveryCopy(app);
     await syncPhotos(app);
 
@@ -244,7 +244,7 @@ describe('a tombstone from another phone', () => {
     const { leaseId } = await saveSyncedDraft(app);
     const { inspectionId } = await saveInspection(app, { leaseId });
     await user.api.delete(`/leases/${leaseId}`).expect(204);
-    await app.sync();
+    await app.syncRecords();
 
     await app.discardCopy(leaseId);
 

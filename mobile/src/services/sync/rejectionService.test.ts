@@ -17,10 +17,10 @@ const LOCAL_RENT = '999.00';
 /** Edits the rent on the phone, and syncs after `changeOnServer` has changed the same draft. */
 async function createRejectedDraft(app, user, changeOnServer) {
   const lease = await createLease(user);
-  await app.sync();
+  await app.syncRecords();
   await app.editRecord('leases', lease.id, { rentAmount: LOCAL_RENT });
   await changeOnServer(user, lease);
-  await app.sync();
+  await app.syncRecords();
   return lease;
 }
 
@@ -41,7 +41,7 @@ describe('two phones edit one draft', () => {
     const { id } = await createRejectedDraft(app, user, editRent);
 
     await app.keepCopy(id);
-    await app.sync();
+    await app.syncRecords();
 
     expect((await getSyncPage(user)).leases).toMatchObject([{ rentAmount: LOCAL_RENT }]);
   });
@@ -53,10 +53,10 @@ describe('two phones edit one draft', () => {
     const { id } = await createRejectedDraft(app, user, editRent);
     const displayedEntry = app.getRejection(id);
     await editRent(user, displayedEntry.server, '1600.00');
-    await app.sync();
+    await app.syncRecords();
 
     await app.session.rejections.keepLocalCopy(displayedEntry);
-    await app.sync();
+    await app.syncRecords();
 
     expect(app.getRejection(id).server.rentAmount).toBe('1600.00');
   });
@@ -83,7 +83,7 @@ describe('another phone deletes a lease that was edited offline', () => {
     const { id } = await createRejectedDraft(app, user, deleteLease);
 
     await app.keepCopy(id);
-    await app.sync();
+    await app.syncRecords();
 
     expect((await getSyncPage(user)).leases).toMatchObject([{ rentAmount: LOCAL_RENT }]);
   });
@@ -119,7 +119,7 @@ describe('another phone finalises a lease that was edited offline', () => {
     const { id, rentAmount } = await createRejectedDraft(app, user, finaliseLease);
 
     await app.keepCopy(id);
-    await app.sync();
+    await app.syncRecords();
 
     expect((await getSyncPage(user)).leases).toMatchObject([
       { id, rentAmount },
@@ -139,7 +139,7 @@ describe('another phone finalises a lease that was edited offline', () => {
     const { id } = await createRejectedDraft(app, user, finaliseLease);
 
     await app.editRecord('leases', id, { terminationDate: '2027-06-01' });
-    await app.sync();
+    await app.syncRecords();
 
     expect((await getSyncPage(user)).leases).toMatchObject([{ terminationDate: '2027-06-01' }]);
     expect(app.listRejections()).toMatchObject([{ local: { fields: { rentAmount: LOCAL_RENT } } }]);
@@ -152,7 +152,7 @@ describe('both phones create a move-in for one lease', () => {
     const moveIn = await saveInspection(app, { leaseId });
     const photoId = await app.takePhoto(moveIn);
     const { id: otherId } = await createInspection(user, { leaseId });
-    await app.sync();
+    await app.syncRecords();
     return { id: moveIn.inspectionId, photoId, otherId };
   }
 
@@ -189,24 +189,24 @@ describe('two phones edit one inspection', () => {
     await syncPhotos(app);
     const otherApp = await openApp(user);
     await otherApp.session.inspections.removePhoto(item, deletedId);
-    await otherApp.sync();
+    await otherApp.syncRecords();
     const newId = await app.takePhoto(item);
-    await app.sync();
+    await app.syncRecords();
 
     await app.keepCopy(item.inspectionId);
-    await app.sync();
+    await app.syncRecords();
 
     expect((await getSyncPage(user)).inspections.flatMap(listPhotoIds)).toEqual([newId]);
   });
 
   it('shows the copy that the other phone completed on discard', async ({ app, user }) => {
     const { id } = await createInspection(user);
-    await app.sync();
+    await app.syncRecords();
     const otherApp = await openApp(user);
     await otherApp.session.inspections.completeInspection(id);
-    await otherApp.sync();
+    await otherApp.syncRecords();
     await app.editRecord('inspections', id, { date: '2027-03-02' });
-    await app.sync();
+    await app.syncRecords();
 
     await app.discardCopy(id);
 
@@ -223,33 +223,33 @@ describe('other rejections', () => {
     const propertyId = await app.createRecord('properties', buildProperty());
     await app.editRecord('leases', leaseId, { propertyId });
     await createInspection(user, { leaseId });
-    await app.sync();
+    await app.syncRecords();
 
     await app.keepCopy(leaseId);
-    await app.sync();
+    await app.syncRecords();
 
     expect((await getSyncPage(user)).leases).toMatchObject([{ id: leaseId }, { propertyId }]);
   });
 
   it('syncs a lease with a missing property once an edit replaces it', async ({ app, user }) => {
     const id = await app.createRecord('leases', buildLease());
-    await app.sync();
+    await app.syncRecords();
     expect(app.getRejection(id).local.rejection).toBe('reference_not_found');
 
     const propertyId = await app.createRecord('properties', buildProperty());
     await app.editRecord('leases', id, { propertyId });
-    await app.sync();
+    await app.syncRecords();
 
     expect((await getSyncPage(user)).leases).toMatchObject([{ id, propertyId }]);
   });
 
   it('syncs a move-out on keep once the move-in is completed', async ({ app, user }) => {
     const { leaseId, inspectionId } = await saveInspection(app, { type: 'moveOut' });
-    await app.sync();
+    await app.syncRecords();
     await createInspection(user, { leaseId, status: 'completed' });
 
     await app.keepCopy(inspectionId);
-    await app.sync();
+    await app.syncRecords();
 
     expect(app.findRecord('inspections', inspectionId).syncState).toBe('synced');
   });

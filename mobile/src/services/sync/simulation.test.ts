@@ -30,7 +30,7 @@ async function runSteps(apps, simulation) {
 /** Syncs until the server has a file for each listed photo and both phones have its last change. */
 function syncUntilStable(apps, user) {
   return waitUntil(async () => {
-    await Promise.allSettled(apps.map((app) => app.sync()));
+    await Promise.allSettled(apps.map((app) => app.syncRecords()));
     const { cursor, inspections, photos } = await getSyncPage(user);
     const hasEveryPhoto = inspections.flatMap(listPhotoIds).length === photos.length;
     return hasEveryPhoto && apps.every((app) => getState(app).cursor === cursor);
@@ -73,7 +73,7 @@ async function expectEqualToServer(app, user) {
 
 it.for(SEEDS)('two phones converge and lose nothing with seed %i', async (seed, { app, user }) => {
   await saveInspection(app);
-  await app.sync();
+  await app.syncRecords();
   const apps = [app, await openApp(user)];
   const pickElement = createSeededPicker(seed);
   const simulation = { user, pickElement, markers: [], photoIds: [], abandonedCopies: [] };

@@ -18,9 +18,9 @@ describe('network failures', () => {
   it('sends a record again after the network failed before the request', async ({ app, user }) => {
     const id = await app.createRecord('properties', buildProperty());
     app.phone.network.failRequest('PUT');
-    await expect(app.sync()).rejects.toThrow(NetworkError);
+    await expect(app.syncRecords()).rejects.toThrow(NetworkError);
 
-    await app.sync();
+    await app.syncRecords();
 
     expect((await getSyncPage(user)).properties).toMatchObject([{ id }]);
   });
@@ -28,9 +28,9 @@ describe('network failures', () => {
   it('stores a record once when the network failed after the commit', async ({ app, user }) => {
     const id = await app.createRecord('properties', buildProperty());
     app.phone.network.dropResponse('PUT');
-    await expect(app.sync()).rejects.toThrow(NetworkError);
+    await expect(app.syncRecords()).rejects.toThrow(NetworkError);
 
-    await app.sync();
+    await app.syncRecords();
 
     expect((await getSyncPage(user)).properties).toMatchObject([{ id }]);
     expect(app.findRecord('properties', id).syncState).toBe('synced');
@@ -41,13 +41,13 @@ describe('network failures', () => {
     ['back to its earlier value', 'First'],
   ])('syncs a record edited %s after a lost response', async ([, name], { app, user }) => {
     const id = await app.createRecord('properties', buildProperty({ name: 'First' }));
-    await app.sync();
+    await app.syncRecords();
     await app.editRecord('properties', id, { name: 'Second' });
     app.phone.network.dropResponse('PUT');
-    await expect(app.sync()).rejects.toThrow(NetworkError);
+    await expect(app.syncRecords()).rejects.toThrow(NetworkError);
 
     await app.editRecord('properties', id, { name });
-    await app.sync();
+    await app.syncRecords();
 
     expect((await getSyncPage(user)).properties).toMatchObject([{ name }]);
     expect(app.findRecord('properties', id)).toMatchObject({ name, syncState: 'synced' });
@@ -59,7 +59,7 @@ describe('network failures', () => {
   ])('retries by itself after a %i', async ([status, code], { app, user }) => {
     const id = await app.createRecord('properties', buildProperty());
     app.phone.network.respondWithError('PUT', code);
-    await expect(app.sync()).rejects.toMatchObject({ status });
+    await expect(app.syncRecords()).rejects.toMatchObject({ status });
 
     vi.advanceTimersByTime(2_000);
     await waitUntil(() => app.findRecord('properties', id).syncState === 'synced');
@@ -72,13 +72,13 @@ describe('edits during a sync', () => {
   it('sends an edit made during a PUT in the next sync', async ({ app, user }) => {
     const id = await app.createRecord('properties', buildProperty());
     const hold = app.phone.network.holdResponse('PUT');
-    const firstSync = app.sync();
+    const firstSync = app.syncRecords();
     await hold.waitUntilHeld();
 
     await app.editRecord('properties', id, { name: 'Oak House' });
     hold.release();
     await firstSync;
-    await app.sync();
+    await app.syncRecords();
 
     expect((await getSyncPage(user)).properties).toMatchObject([{ name: 'Oak House' }]);
   });
@@ -86,14 +86,14 @@ describe('edits during a sync', () => {
   it('sends a lease after a property that was added during the push', async ({ app, user }) => {
     const { leaseId } = await saveDraft(app);
     const hold = app.phone.network.holdResponse('PUT /properties');
-    const firstSync = app.sync();
+    const firstSync = app.syncRecords();
     await hold.waitUntilHeld();
 
     const propertyId = await app.createRecord('properties', buildProperty());
     await app.editRecord('leases', leaseId, { propertyId });
     hold.release();
     await firstSync;
-    await app.sync();
+    await app.syncRecords();
 
     expect((await getSyncPage(user)).leases).toMatchObject([{ propertyId }]);
   });
@@ -103,7 +103,7 @@ describe('restarts', () => {
   it('sends the queue after a restart', async ({ app, user }) => {
     const { propertyId, leaseId } = await saveDraft(app);
 
-    await app.restart();
+    await app.restartRuntime();
     await waitUntil(() => app.findRecord('leases', leaseId).syncState === 'synced');
 
     expect((await getSyncPage(user)).leases).toMatchObject([{ id: leaseId, propertyId }]);
@@ -121,8 +121,8 @@ describe('restarts', () => {
     await secondPage.waitUntilHeld();
     expect(countTemplates()).toBeLessThan(4);
 
-    await app.restart();
-    await app.sync();
+    await app.restartRuntime();
+    await app.syncRecords();
 
     expect(countTemplates()).toBe(4);
   });
@@ -131,12 +131,12 @@ describe('restarts', () => {
 describe('a record that does not sync', () => {
   it('blocks no unrelated record when it is rejected', async ({ app, user }) => {
     const property = await createProperty(user);
-    await app.sync();
+    await app.syncRecords();
     await updateRecord(user, 'properties', property, { name: 'Theirs' }).expect(200);
     await app.editRecord('properties', property.id, { name: 'Mine' });
     const { leaseId } = await saveDraft(app);
 
-    await app.sync();
+    await app.syncRecords();
 
     expect(app.listRejections()).toMatchObject([{ id: property.id }]);
     expect((await getSyncPage(user)).leases).toMatchObject([{ id: leaseId }]);
@@ -146,10 +146,10 @@ describe('a record that does not sync', () => {
     const { leaseId } = await saveSyncedDraft(app);
     await createInspection(user, { leaseId, status: 'completed' });
     await saveInspection(app, { leaseId });
-    await app.sync();
+    await app.syncRecords();
     const moveOut = await saveInspection(app, { leaseId, type: 'moveOut' });
 
-    await app.sync();
+    await app.syncRecords();
 
     expect(app.findRecord('inspections', moveOut.inspectionId).syncState).toBe('synced');
   });
@@ -162,7 +162,7 @@ describe('a record that does not sync', () => {
       const { id: pulledId } = await createTemplate(user);
       app.phone.network.respondWithStatus('PUT /properties', status, { count: Infinity });
 
-      await expect(app.sync()).rejects.toMatchObject({ status });
+      await expect(app.syncRecords()).rejects.toMatchObject({ status });
 
       expect(app.findRecord('properties', failingId).syncState).toBe('queued');
       expect(app.findRecord('templates', pushedId).syncState).toBe('synced');
@@ -177,9 +177,9 @@ describe('a record that does not sync', () => {
     // If the inspection arrived first, it would lock the lease's earlier property.
     await saveInspection(app, { leaseId });
     app.phone.network.respondWithError('PUT /leases', 'internal_error');
-    await expect(app.sync()).rejects.toMatchObject({ status: 500 });
+    await expect(app.syncRecords()).rejects.toMatchObject({ status: 500 });
 
-    await app.sync();
+    await app.syncRecords();
 
     expect((await getSyncPage(user)).leases).toMatchObject([{ propertyId }]);
   });
@@ -191,7 +191,7 @@ describe('a captive portal', () => {
     const id = await app.createRecord('properties', fields);
     app.phone.network.respondWithStatus('PUT', 200);
 
-    await expect(app.sync()).rejects.toThrow(NetworkError);
+    await expect(app.syncRecords()).rejects.toThrow(NetworkError);
 
     expect(app.findRecord('properties', id)).toMatchObject({ ...fields, syncState: 'queued' });
   });
@@ -201,7 +201,7 @@ describe('a captive portal', () => {
     const expectedState = app.session.recordStore.getState();
     app.phone.network.respondWithStatus('GET /sync', 200);
 
-    await expect(app.sync()).rejects.toThrow(NetworkError);
+    await expect(app.syncRecords()).rejects.toThrow(NetworkError);
 
     expect(app.session.recordStore.getState()).toEqual(expectedState);
   });
@@ -209,7 +209,7 @@ describe('a captive portal', () => {
   it('does not replace the user when it answers GET /me', async ({ app, user }) => {
     app.phone.network.respondWithStatus('GET /me', 200);
 
-    await expect(app.sync()).rejects.toThrow(NetworkError);
+    await expect(app.syncRecords()).rejects.toThrow(NetworkError);
 
     expect(app.session.userStore.getState()).toMatchObject({ id: user.id, credits: 1 });
   });

@@ -1,6 +1,6 @@
 import type { Lease } from '@doorsill/domain';
 
-import type { LeaseForm } from '../../../forms/leaseForm';
+import { formatTenantLabel, type LeaseForm } from '../../../forms/leaseForm';
 import { Banner } from '../../common/Banner';
 import { Card } from '../../common/Card';
 import { Row } from '../../common/Row';
@@ -17,7 +17,6 @@ export function FinalisedFields({ form, lease }: { form: LeaseForm; lease: Lease
     );
   }
 
-  const hasSeveralTenants = lease.tenants.length > 1;
   return (
     <>
       <Banner
@@ -27,14 +26,10 @@ export function FinalisedFields({ form, lease }: { form: LeaseForm; lease: Lease
         detail="Contacts and the reminder stay editable."
       />
       {lease.tenants.map(({ name }, index) =>
-        renderContactCard(
-          `tenants.${index}`,
-          hasSeveralTenants ? `Tenant ${index + 1}` : 'Tenant',
-          name
-        )
+        renderContactCard(`tenants.${index}`, formatTenantLabel(index, lease.tenants.length), name)
       )}
       {renderContactCard('landlord', 'Landlord', lease.landlord.name)}
-      <ReminderCard form={form} />
+      {lease.terminationDate === null && <ReminderCard form={form} />}
     </>
   );
 }

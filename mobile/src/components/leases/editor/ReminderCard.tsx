@@ -2,7 +2,7 @@ import { REMINDER_DAY_OPTIONS } from '@doorsill/domain';
 import { useController } from 'react-hook-form';
 
 import type { LeaseForm } from '../../../forms/leaseForm';
-import { useUser } from '../../../hooks/useCredits';
+import { useUser } from '../../../hooks/useUser';
 import { Card } from '../../common/Card';
 import { Text } from '../../common/Text';
 import { RadioGroup } from '../../forms/RadioGroup';
