@@ -2,8 +2,7 @@ import { availableParallelism } from 'node:os';
 
 import { defineConfig } from 'vitest/config';
 
-const DATABASE_SETUP = 'server/src/testing/globalSetup.ts';
-const CHROMIUM_SETUP = 'dev/browser/globalSetup.ts';
+const globalSetup = ['dev/browser/globalSetup.ts', 'server/src/testing/globalSetup.ts'];
 
 // Vitest runs *.test.ts in Node. Jest runs *.test.tsx, the tests that need React Native.
 export default defineConfig({
@@ -19,7 +18,7 @@ export default defineConfig({
         test: {
           name: 'app',
           include: ['{mobile,dev}/**/*.test.ts'],
-          globalSetup: [CHROMIUM_SETUP, DATABASE_SETUP],
+          globalSetup,
         },
       },
       { extends: true, test: { name: 'domain', include: ['domain/**/*.test.ts'], isolate: false } },
@@ -29,7 +28,7 @@ export default defineConfig({
           name: 'server',
           include: ['server/**/*.test.ts'],
           isolate: false,
-          globalSetup: DATABASE_SETUP,
+          globalSetup,
         },
       },
     ],

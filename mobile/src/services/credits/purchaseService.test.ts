@@ -54,7 +54,7 @@ describe('checkout', () => {
     app.phone.appStore.queuedChoices.push('Leave pending');
     await buyPack(app);
     await buyPack(app);
-    await vi.advanceTimersByTimeAsync(FIRST_RETRY_DELAY_MS);
+    await vi.advanceTimersByTimeAsync(2 * FIRST_RETRY_DELAY_MS);
 
     await app.phone.appStore.approvePendingPayments();
     vi.advanceTimersByTime(2 * FIRST_RETRY_DELAY_MS);
