@@ -17,7 +17,7 @@ export interface Dependencies extends DependencyOptions {
   mailer: Mailer;
 }
 
-/** The caller closes the connection pool with `database.$client.end()`. */
+/** The caller closes the connection pool with `closeDatabase`. */
 export function createDependencies(options: DependencyOptions): Dependencies {
   const { config, logger } = options;
   return {

@@ -6,6 +6,7 @@ import express, { type RequestHandler } from 'express';
 import { run } from 'graphile-worker';
 
 import { createApp } from './app';
+import { closeDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { createDependencies, type Dependencies, type DependencyOptions } from './dependencies';
 import { listenOnPort } from './http/listen';
@@ -53,7 +54,7 @@ export async function startServer({
 
   async function close() {
     await Promise.all([once(httpServer.close(), 'close'), worker.stop()]);
-    await database.$client.end();
+    await closeDatabase(database);
   }
   return { port, dependencies, close };
 }

@@ -29,6 +29,13 @@ export function createDatabase(databaseUrl: string, poolSize: number, logger: Lo
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
+/** Closes the pool after the queries that were started earlier, such as a job's completion. */
+export async function closeDatabase({ $client: pool }: Database): Promise<void> {
+  // `end` abandons queries that are waiting for a connection. This one queues behind them.
+  await Promise.allSettled([pool.query('select')]);
+  await pool.end();
+}
+
 /** Drizzle's `transaction` on a pool never releases a connection on which BEGIN fails. */
 export async function runTransaction<Result>(
   database: Database,

@@ -1,4 +1,5 @@
 import { loadConfig } from '../config';
+import { closeDatabase } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
 import { createDependencies } from '../dependencies';
 import { exitWithError } from '../exitWithError';
@@ -10,7 +11,7 @@ try {
   const dependencies = createDependencies({ config, logger: createLogger(), receiptVerifiers: {} });
   await migrateDatabase(dependencies.database);
   await sendReminders(dependencies);
-  await dependencies.database.$client.end();
+  await closeDatabase(dependencies.database);
 } catch (error) {
   exitWithError(error);
 }

@@ -9,6 +9,7 @@ import { runOnce } from 'graphile-worker';
 import { createApp } from '../app';
 import type { Config } from '../config';
 import type { ReceiptVerifiers } from '../credits/receiptVerifier';
+import { closeDatabase } from '../db/database';
 import { createDependencies, type Dependencies, type DependencyOptions } from '../dependencies';
 import { listenOnPort } from '../http/listen';
 import { createWorkerOptions } from '../jobs/workerOptions';
@@ -45,7 +46,7 @@ async function startInstance(options: DependencyOptions): Promise<Instance> {
   async function close() {
     httpServer.close().closeAllConnections();
     await once(httpServer, 'close');
-    await dependencies.database.$client.end();
+    await closeDatabase(dependencies.database);
   }
   return { ...dependencies, url, close };
 }
