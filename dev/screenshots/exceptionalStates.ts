@@ -44,17 +44,22 @@ async function capturePurchase({ page, pressButton, selectOption, waitForText }:
   await capturePage(page, 'purchase');
   await selectOption(/^10 credits/);
   await page.route('**/credits/purchase', (route) => route.fulfill({ status: 503 }));
-  const namesByChoice = { Fail: 'declined', 'Leave pending': 'pending', Pay: 'uncredited' };
-  for (const [choice, name] of Object.entries(namesByChoice)) {
-    await pressButton(/^Buy 10 credits/);
-    await pressButton(choice);
-    await capturePage(page, `purchase-${name}`);
-  }
+  await pressButton(/^Buy 10 credits/);
+  await pressButton('Fail');
+  await capturePage(page, 'purchase-declined');
+  await pressButton(/^Buy 10 credits/);
+  await pressButton('Pay');
+  await capturePage(page, 'purchase-uncredited');
   await page.unrouteAll();
   await page.getByText('Credits added').waitFor({ timeout: 120_000 });
   await capturePage(page, 'purchase-credited');
   await pressButton('Close');
   await capturePage(page, 'lease-detail-long-name');
+  await page.reload();
+  await pressButton('10 credits');
+  await pressButton(/^Buy 1 credit/);
+  await pressButton('Leave pending');
+  await capturePage(page, 'purchase-pending');
   await page.reload();
 }
 

@@ -15,7 +15,7 @@ export type ReportPhotos = ReadonlyMap<string, ReportPhoto>;
 // In a third of the page's width, a longer URL would print smaller than 5 points.
 const MAX_THREE_COLUMN_URL_LENGTH = 52;
 
-export function getColumnCount(photos: ReportPhotos): number {
+function getColumnCount(photos: ReportPhotos): number {
   const hasLongUrl = [...photos.values()].some(
     ({ fullUrl }) => fullUrl !== null && fullUrl.length > MAX_THREE_COLUMN_URL_LENGTH
   );

@@ -11,7 +11,7 @@ import {
   type SafeHtml,
 } from '@doorsill/domain';
 
-import { getColumnCount, renderPhotoRows, type ReportPhotos } from './reportPhotos';
+import { renderPhotoRows, type ReportPhotos } from './reportPhotos';
 
 /** What one inspection recorded for a space. `item` is null if it did not include the space. */
 interface Finding {
@@ -57,11 +57,7 @@ function renderSpace(title: string, findings: Finding[], photos: ReportPhotos): 
   if (!findings.some(hasDetails)) {
     return html`<section class="space unbreakable">${heading}${findings.map(renderRating)}</section>`;
   }
-  // With one row of photos each, move-in and move-out stay on one page.
-  const isShort = findings.every(
-    ({ item }) => (item?.photos.length ?? 0) <= getColumnCount(photos)
-  );
-  return html`<section class="${isShort ? 'space unbreakable' : 'space'}">
+  return html`<section class="space">
     ${findings.map((finding, index) => renderFinding(finding, index === 0 ? heading : null, photos))}
   </section>`;
 }
