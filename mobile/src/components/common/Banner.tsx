@@ -16,13 +16,13 @@ export interface BannerProps extends Message {
 
 export function Banner({ title, detail, tone, icon = 'alert-circle', action }: BannerProps) {
   const className = clsx(
-    'min-h-11 flex-row items-center gap-3 rounded-card px-4 py-3',
+    'min-h-11 flex-row flex-wrap items-center justify-end gap-x-3 rounded-card px-4 py-3',
     `bg-${tone}-soft`
   );
   const content = (
     <>
       <Icon name={icon} size={22} color={tone} />
-      <View className="flex-1">
+      <View className="min-w-[50%] flex-1">
         <Text weight={detail ? 'semibold' : 'regular'} color={tone}>
           {title}
         </Text>

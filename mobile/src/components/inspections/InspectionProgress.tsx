@@ -23,10 +23,10 @@ export function InspectionProgress({ inspection }: { inspection: Inspection }) {
 
   return (
     <View className="-mt-2 px-5">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-3">
         <Touchable
           aria-label={`Inspection date: ${dateText}`}
-          className="min-h-11 flex-1 flex-row items-center gap-1"
+          className="min-h-11 min-w-[60%] flex-1 flex-row items-center gap-1"
           onPress={changeDate}>
           <Text variant="caption" color="muted" numberOfLines={1} className="shrink">
             {propertyName} ·

@@ -24,7 +24,7 @@ interface ColumnProps {
 function Column({ title, condition, note, children }: PropsWithChildren<ColumnProps>) {
   return (
     <View className="flex-1 gap-2">
-      <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-1">
+      <View className="min-h-6 flex-row flex-wrap content-center items-center justify-between gap-x-1">
         <Text variant="caption" color="muted">
           {title}
         </Text>

@@ -30,7 +30,7 @@ export function LeaseCard({ item, hasDialler }: { item: LeaseListItem; hasDialle
         className="gap-0.5 p-4"
         onPress={() => navigation.navigate('LeaseDetail', { leaseId: lease.id })}>
         <View className="flex-row items-start gap-2">
-          <Text variant="subheading" className="flex-1">
+          <Text variant="subheading" className="min-w-0 flex-1">
             {propertyName}
           </Text>
           <LeaseStatusChip status={status} />
