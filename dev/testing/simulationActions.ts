@@ -157,7 +157,7 @@ const dropResponse: Action = (app, { pickElement }) =>
 
 const syncApp: Action = (app) => app.syncRecords();
 
-const restartApp: Action = (app) => app.restartRuntime().then(app.sync);
+const restartApp: Action = (app) => app.restartRuntime().then(app.syncRecords);
 
 /** An action that is listed several times is picked more often. */
 export const SIMULATION_ACTIONS: readonly Action[] = [
