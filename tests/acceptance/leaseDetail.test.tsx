@@ -42,6 +42,17 @@ describe('Terminate', () => {
     expect(screen.getByText(/The credit is not returned/)).toBeOnTheScreen();
   });
 
+  it('removes the reminder from the editor', async () => {
+    await openFinalisedLease();
+    await pressMenuItem('Terminate');
+    await pressButton('Terminate');
+
+    await pressButton('Edit');
+
+    expect(screen.getByLabelText('Tenant phone')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Reminder lead time')).toBeNull();
+  });
+
   it('changes the status once it is confirmed', async () => {
     const { account } = await openFinalisedLease();
     await pressMenuItem('Terminate');

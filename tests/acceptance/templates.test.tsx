@@ -143,6 +143,15 @@ describe('the template editor', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('returns to the list after a duplicate is saved', async () => {
+    await editFirstTerm();
+
+    await pressMenuItem('Duplicate');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Pet-friendly lease (copy)')).toBeOnTheScreen();
+  });
+
   it('blocks Delete while a draft uses the template', async () => {
     await editFirstTerm(createLease);
 
