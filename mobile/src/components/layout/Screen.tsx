@@ -9,7 +9,7 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollArea } from './ScrollArea';
 
 interface ScreenProps extends ScreenHeaderProps {
-  /** Holds the main action. It stays above the keyboard. */
+  /** Holds the main action. It stays above the keyboard, or with very large text it scrolls. */
   footer?: ReactNode;
   /** Stays between the header and the scrolling content. */
   toolbar?: ReactNode;
